@@ -1,0 +1,26 @@
+export const PALETTE_IDS = [
+  'harbor',
+  'forest',
+  'ember',
+  'orchid',
+  'rose',
+  'graphite',
+] as const;
+
+export type PaletteId = (typeof PALETTE_IDS)[number];
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+export type Appearance = (typeof APPEARANCES)[number];
+
+export interface Settings {
+  paletteId: PaletteId;
+  appearance: Appearance;
+  vaultLayout: 'list' | 'grid';
+  clipboardDetect: boolean;
+  autoArchive: boolean;
+  wifiOnly: boolean;
+  cloudSync: boolean;
+  xConnected: boolean;
+  isBulkFetchPaused: boolean;
+}
