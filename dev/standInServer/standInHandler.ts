@@ -1,0 +1,68 @@
+import type {IncomingMessage, ServerResponse} from 'node:http';
+import {sendHtml, sendNotFound, type Route, type StandInRequest} from './route';
+import {embedRoute} from './routes/embedRoute';
+import {mediaRoute} from './routes/mediaRoute';
+import {postPageRoute, postQueryRoute} from './routes/postPageRoutes';
+import {FORWARDED_HEADER_PREFIX, STAND_IN_PATH_PREFIX} from './standInUrl';
+
+const ROUTES: Route[] = [postPageRoute, postQueryRoute, embedRoute, mediaRoute];
+
+const MAPPED_PATH_REGEXP = new RegExp(`^${STAND_IN_PATH_PREFIX}([^/]+)(/.*)$`);
+
+export interface StandInHandler {
+  /** Every request so far, oldest first. */
+  requests: StandInRequest[];
+  /** Answers every request. On a shared origin, pass only paths under `STAND_IN_PATH_PREFIX`. */
+  handleRequest(message: IncomingMessage, response: ServerResponse): void;
+}
+
+const parseRequest = (message: IncomingMessage): StandInRequest => {
+  const {pathname, searchParams} = new URL(`http://localhost${message.url}`);
+  const [, host = null, path = pathname] =
+    MAPPED_PATH_REGEXP.exec(pathname) ?? [];
+  const getHeader = (name: string): string | null =>
+    (
+      message.headers[`${FORWARDED_HEADER_PREFIX}${name}`] ??
+      message.headers[name]
+    )?.toString() || null;
+  return {
+    method: message.method ?? 'GET',
+    host,
+    path,
+    query: Object.fromEntries(searchParams),
+    cookie: getHeader('cookie'),
+    userAgent: getHeader('user-agent'),
+    referer: getHeader('referer'),
+    range: getHeader('range'),
+  };
+};
+
+const dispatchRequest = async (
+  request: StandInRequest,
+  response: ServerResponse,
+): Promise<void> => {
+  // A cached reply would hide a request from `requests` and from an offline test.
+  response.setHeader('Cache-Control', 'no-store');
+  for (const {hosts, pathPattern, respond} of ROUTES) {
+    const match = pathPattern.exec(request.path);
+    if (match && (request.host === null || hosts.includes(request.host))) {
+      return respond(request, response, match.slice(1));
+    }
+  }
+  sendNotFound(response);
+};
+
+export const createStandInHandler = (): StandInHandler => {
+  const requests: StandInRequest[] = [];
+  return {
+    requests,
+    handleRequest: (message, response) => {
+      const request = parseRequest(message);
+      requests.push(request);
+      dispatchRequest(request, response).catch(error => {
+        console.error(`Stand-in route failed: path=${request.path}`, error);
+        sendHtml(response, 'Internal server error', 500);
+      });
+    },
+  };
+};
