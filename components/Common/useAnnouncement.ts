@@ -1,0 +1,11 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+/** Speaks `message` when it appears or changes. iOS has no live regions. */
+export const useAnnouncement = (message: string | null | undefined): void => {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+};
