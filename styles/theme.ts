@@ -27,6 +27,7 @@ const OVERLAY_COLORS = {
   backdrop: 'rgba(0, 0, 0, 0.55)',
   scrim: 'rgba(0, 0, 0, 0.68)',
   onScrim: '#ffffff',
+  shadow: 'rgba(0, 0, 0, 0.16)',
   mediaBackground: '#000000',
   transparent: 'transparent',
 };
