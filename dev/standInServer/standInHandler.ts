@@ -3,11 +3,9 @@ import {sendHtml, sendNotFound, type Route, type StandInRequest} from './route';
 import {embedRoute} from './routes/embedRoute';
 import {mediaRoute} from './routes/mediaRoute';
 import {postPageRoute, postQueryRoute} from './routes/postPageRoutes';
-import {FORWARDED_HEADER_PREFIX, STAND_IN_PATH_PREFIX} from './standInUrl';
+import {FORWARDED_HEADER_PREFIX, mapFromStandInUrl} from './standInUrl';
 
 const ROUTES: Route[] = [postPageRoute, postQueryRoute, embedRoute, mediaRoute];
-
-const MAPPED_PATH_REGEXP = new RegExp(`^${STAND_IN_PATH_PREFIX}([^/]+)(/.*)$`);
 
 export interface StandInHandler {
   /** Every request so far, oldest first. */
@@ -17,9 +15,9 @@ export interface StandInHandler {
 }
 
 const parseRequest = (message: IncomingMessage): StandInRequest => {
-  const {pathname, searchParams} = new URL(`http://localhost${message.url}`);
-  const [, host = null, path = pathname] =
-    MAPPED_PATH_REGEXP.exec(pathname) ?? [];
+  const url = `http://localhost${message.url}`;
+  const originalUrl = mapFromStandInUrl(url);
+  const {host, pathname, searchParams} = new URL(originalUrl ?? url);
   const getHeader = (name: string): string | null =>
     (
       message.headers[`${FORWARDED_HEADER_PREFIX}${name}`] ??
@@ -27,8 +25,8 @@ const parseRequest = (message: IncomingMessage): StandInRequest => {
     )?.toString() || null;
   return {
     method: message.method ?? 'GET',
-    host,
-    path,
+    host: originalUrl && host,
+    path: pathname,
     query: Object.fromEntries(searchParams),
     cookie: getHeader('cookie'),
     userAgent: getHeader('user-agent'),

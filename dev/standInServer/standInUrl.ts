@@ -23,3 +23,12 @@ export const mapToStandInUrl = (url: string, baseUrl: string): string => {
   }
   return `${baseUrl}${STAND_IN_PATH_PREFIX}${host}${pathname}${search}`;
 };
+
+const MAPPED_PATH_REGEXP = new RegExp(`^${STAND_IN_PATH_PREFIX}([^/]+/.*)$`);
+
+/** The inverse of `mapToStandInUrl`. Returns null when `url` is not a mapped URL. */
+export const mapFromStandInUrl = (url: string): string | null => {
+  const {pathname, search} = new URL(url);
+  const hostAndPath = MAPPED_PATH_REGEXP.exec(pathname)?.[1];
+  return hostAndPath ? `https://${hostAndPath}${search}` : null;
+};
