@@ -3,12 +3,18 @@ import {faImages} from '@fortawesome/free-solid-svg-icons/faImages';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {formatDuration} from '../../lib/Helpers/formatting';
+import {formatCount, formatDuration} from '../../lib/Helpers/formatting';
 import {createThemedStyles} from '../../lib/Stores/useTheme';
 import {COMPACT_FONT_SCALE, SPACING} from '../../styles/metrics';
 import type {MediaKind} from '../../types/post';
 import {AppText} from './AppText';
 import {Icon, type IconDefinition} from './Icon';
+
+const KIND_LABELS: Record<MediaKind, string> = {
+  video: 'Video',
+  gif: 'GIF',
+  image: 'Image',
+};
 
 interface MediaBadgeProps {
   kind: MediaKind;
@@ -46,7 +52,14 @@ export const MediaBadge = (props: MediaBadgeProps): ReactElement => {
   const styles = useStyles();
   const {icon, text} = getBadgeContent(props);
   return (
-    <View style={styles.badge}>
+    <View
+      role="img"
+      aria-label={
+        props.itemCount && props.itemCount > 1
+          ? formatCount(props.itemCount, 'media item')
+          : KIND_LABELS[props.kind]
+      }
+      style={styles.badge}>
       {icon && <Icon icon={icon} size={11} tone="onScrim" />}
       {text && (
         <AppText

@@ -12,11 +12,7 @@ interface StarRatingProps {
 }
 
 export const StarRating = ({rating}: StarRatingProps): ReactElement => (
-  <View
-    accessible
-    role="img"
-    aria-label={`Rated ${rating} of 5`}
-    style={styles.row}>
+  <View role="img" aria-label={`Rated ${rating} of 5`} style={styles.row}>
     {STAR_VALUES.map(value => (
       <Icon
         key={value}

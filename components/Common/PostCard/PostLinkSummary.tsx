@@ -1,0 +1,54 @@
+import {faLink} from '@fortawesome/free-solid-svg-icons/faLink';
+import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {formatUrl} from '../../../lib/Helpers/formatting';
+import {usePostStatus} from '../../../lib/Stores/usePostStatus';
+import {SPACING} from '../../../styles/metrics';
+import type {Post} from '../../../types/post';
+import {AppText} from '../AppText';
+import {IconTile} from '../IconTile';
+import {POST_STATE_APPEARANCES} from '../PostStateChip';
+import {SelectionMark} from '../SelectionMark';
+
+interface PostLinkSummaryProps {
+  post: Post;
+  isSelected?: boolean;
+}
+
+/** The text column of a post of which only the URL is known. */
+export const PostLinkSummary = ({
+  post,
+  isSelected,
+}: PostLinkSummaryProps): ReactElement => {
+  const {cause} = usePostStatus(post);
+  const {tint} = POST_STATE_APPEARANCES[post.state];
+  return (
+    <View style={styles.summary}>
+      {isSelected === undefined ? (
+        <IconTile
+          icon={tint ? faTriangleExclamation : faLink}
+          tint={tint ?? 'neutral'}
+        />
+      ) : (
+        <SelectionMark isSelected={isSelected} />
+      )}
+      <View style={styles.texts}>
+        <AppText weight="semibold" numberOfLines={1} style={styles.url}>
+          {formatUrl(post.url)}
+        </AppText>
+        {cause && (
+          <AppText variant="secondary" tone="muted">
+            {cause}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  texts: {flex: 1},
+  url: {fontSize: 14},
+});

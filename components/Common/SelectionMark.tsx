@@ -1,0 +1,36 @@
+import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {createThemedStyles} from '../../lib/Stores/useTheme';
+import {RADII} from '../../styles/metrics';
+import {Icon} from './Icon';
+
+interface SelectionMarkProps {
+  isSelected: boolean;
+}
+
+/** The picture of a checkbox. The control around it carries the role and the state. */
+export const SelectionMark = ({
+  isSelected,
+}: SelectionMarkProps): ReactElement => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, isSelected && styles.selected]}>
+      {isSelected && <Icon icon={faCheck} size={13} tone="onAccent" />}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  mark: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.round,
+    borderWidth: 1.5,
+    borderColor: colors.textMuted,
+    backgroundColor: colors.surface,
+  },
+  selected: {borderColor: colors.accent, backgroundColor: colors.accent},
+}));

@@ -1,0 +1,9 @@
+import type {Post} from '../../types/post';
+import {describePostStatus, type PostStatus} from '../Helpers/postStatus';
+import {useDownloadWait, useNetworkType} from './useDownloadStatus';
+
+export const usePostStatus = (post: Post): PostStatus =>
+  describePostStatus(post, {
+    isOnline: useNetworkType() !== 'none',
+    downloadWait: useDownloadWait(post),
+  });
