@@ -7,7 +7,10 @@ export interface SqlResult {
 }
 
 export interface DatabaseConnection {
-  /** Runs exactly one statement with positional (`?`) parameters. Rejects with SQLite's message. */
+  /**
+   * Runs exactly one statement with positional (`?`) parameters. A whole number beyond 32 bits is
+   * bound as REAL. The message of a rejection contains SQLite's message; there is no error code.
+   */
   execute(sql: string, parameters?: readonly SqlValue[]): Promise<SqlResult>;
   close(): Promise<void>;
 }

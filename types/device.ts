@@ -23,7 +23,7 @@ export interface NetworkMonitor {
 }
 
 export interface AppLifecycle {
-  /** False in the background only: a system prompt over the app does not change it. */
+  /** An iOS system prompt leaves it true. On Android a permission dialog or a picker makes it false. */
   isInForeground(): boolean;
   /** Calls `listener` on changes only. */
   subscribe(listener: (isInForeground: boolean) => void): Unsubscribe;
@@ -60,7 +60,10 @@ export interface PhotoLibrary {
 export interface Sharing {
   /** Opens the system share sheet. Resolves when the user cancels too. */
   shareText(text: string): Promise<void>;
-  /** Opens the system share sheet for files in the cache directory; false when the user cancels. */
+  /**
+   * Opens the system share sheet for files in the cache directory; false when the user cancels on iOS.
+   * The receiving app can read the files after this resolves, so they must stay.
+   */
   shareFiles(paths: readonly string[]): Promise<boolean>;
   /** Saves files from the cache directory, under their names, where the user picks; false on cancel. */
   saveToFiles(paths: readonly string[]): Promise<boolean>;

@@ -29,7 +29,7 @@ export interface FileSystem {
   listNames(path: string): Promise<string[]>;
   /** Null when the file is absent. */
   getFileSize(path: string): Promise<number | null>;
-  /** Decodes UTF-8. */
+  /** Decodes UTF-8. iOS rejects invalid bytes and drops a byte order mark; Android keeps the mark. */
   readText(path: string): Promise<string>;
   /** Encodes UTF-8 and replaces the file, not atomically. The parent directory must exist. */
   writeText(path: string, text: string): Promise<void>;
@@ -54,7 +54,10 @@ export interface FileSystem {
   download(request: DownloadRequest): Promise<DownloadResponse>;
 }
 
-/** A directory outside the app. Paths are relative to it and use `/`; `''` is the directory itself. */
+/**
+ * A directory outside the app. Paths are relative to it and use `/`; `''` is the directory itself.
+ * An instance can cache listings, so open one per operation.
+ */
 export interface ExternalDirectory {
   /** For display. */
   readonly name: string;

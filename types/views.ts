@@ -35,6 +35,7 @@ export interface WebViewProps {
   /** Decides each main-frame navigation. A refused URL is not handed to the operating system. */
   shouldLoadUrl(url: string): boolean;
   style?: StyleProp<ViewStyle>;
+  /** On Android, `pageUrl` holds the origin only. */
   onMessage?(text: string, pageUrl: string): void;
   onUrlChange?(url: string): void;
   onLoadEnd?(): void;

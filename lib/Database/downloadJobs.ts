@@ -1,0 +1,99 @@
+import type {JobOptions, JobPriority} from '../../types/jobs';
+import type {MediaItem} from '../../types/post';
+import type {SqlExecutor} from './database';
+import {JOB_CONFLICT_CLAUSE} from './jobs';
+import type {PostSet} from './postSet';
+
+export type DownloadJob = {
+  id: number;
+  url: string;
+  priority: JobPriority;
+  attemptCount: number;
+} & (
+  | {kind: 'avatar'}
+  | {
+      kind: 'thumbnail' | 'media';
+      mediaId: string;
+      postId: string;
+      mediaKind: MediaItem['kind'];
+    }
+);
+
+/** Enqueues the absent thumbnails and avatars, and the pending media of posts that request archiving. */
+export const enqueueDownloadJobs = async (
+  transaction: SqlExecutor,
+  posts: PostSet,
+  {priority, isWifiOnly}: JobOptions,
+): Promise<void> => {
+  const parameters = [priority, Number(isWifiOnly), ...posts.parameters];
+  const enqueueMediaJobs = (
+    kind: 'thumbnail' | 'media',
+    condition: string,
+  ): Promise<number> =>
+    transaction.run(
+      `INSERT INTO download_jobs (kind, mediaId, priority, isWifiOnly)
+       SELECT '${kind}', media_items.id, ?, ? FROM posts JOIN media_items ON postId = posts.id
+       WHERE posts.id IN (${posts.sql}) AND ${condition}
+       ORDER BY posts.rowId, isQuoted, sortIndex
+       ${JOB_CONFLICT_CLAUSE}`,
+      parameters,
+    );
+  await enqueueMediaJobs(
+    'thumbnail',
+    'thumbnailUrl IS NOT NULL AND thumbnailPath IS NULL',
+  );
+  await transaction.run(
+    `INSERT INTO download_jobs (kind, avatarUrl, priority, isWifiOnly)
+     SELECT DISTINCT 'avatar', avatarUrl, ?, ? FROM posts
+     WHERE id IN (${posts.sql}) AND +avatarUrl IS NOT NULL AND avatarPath IS NULL
+     ${JOB_CONFLICT_CLAUSE}`,
+    parameters,
+  );
+  await enqueueMediaJobs(
+    'media',
+    `isArchiveRequested AND status IN ('pending', 'downloading')`,
+  );
+};
+
+const RUNNABLE_JOB_SELECT = `
+  SELECT job.id, job.kind, priority, attemptCount, mediaId, postId, media_items.kind AS mediaKind,
+    CASE job.kind WHEN 'avatar' THEN job.avatarUrl WHEN 'thumbnail' THEN thumbnailUrl ELSE remoteUrl END AS url
+  FROM download_jobs AS job
+    LEFT JOIN media_items ON media_items.id = mediaId
+    LEFT JOIN posts ON posts.id = postId
+  WHERE deleted IS NOT 1 AND (? OR NOT isWifiOnly)`;
+
+/** Those of `jobIds` that still exist and may run. */
+export const selectRunnableJobIds = async (
+  executor: SqlExecutor,
+  jobIds: readonly number[],
+  isOnWifi: boolean,
+): Promise<number[]> => {
+  const jobs = await executor.query<DownloadJob>(
+    `${RUNNABLE_JOB_SELECT} AND job.id IN (SELECT value FROM json_each(?))`,
+    [Number(isOnWifi), JSON.stringify(jobIds)],
+  );
+  return jobs.map(job => job.id);
+};
+
+/** By priority; within one priority, thumbnails and avatars precede media. */
+export const selectNextDownloadJobs = (
+  executor: SqlExecutor,
+  {
+    isOnWifi,
+    nowMs,
+    excludedJobIds,
+    limit,
+  }: {
+    isOnWifi: boolean;
+    nowMs: number;
+    excludedJobIds: readonly number[];
+    limit: number;
+  },
+): Promise<DownloadJob[]> =>
+  executor.query<DownloadJob>(
+    `${RUNNABLE_JOB_SELECT} AND notBeforeMs <= ?
+       AND job.id NOT IN (SELECT value FROM json_each(?))
+     ORDER BY priority, job.kind = 'media', job.id LIMIT ?`,
+    [Number(isOnWifi), nowMs, JSON.stringify(excludedJobIds), limit],
+  );

@@ -1,0 +1,98 @@
+import {ContentLevel} from '../../types/content';
+import {JobPriority, type JobOptions} from '../../types/jobs';
+import type {SqlExecutor} from './database';
+import {JOB_CONFLICT_CLAUSE} from './jobs';
+import type {PostSet} from './postSet';
+
+export interface FetchJob extends JobOptions {
+  id: number;
+  postId: string;
+  attemptCount: number;
+}
+
+/** Enqueues the posts that await a fetch or failed by `network`. Other refusals are final. */
+export const enqueueFetchJobs = async (
+  transaction: SqlExecutor,
+  posts: PostSet,
+  {priority, isWifiOnly}: JobOptions,
+): Promise<void> => {
+  await transaction.run(
+    `INSERT INTO fetch_jobs (postId, priority, isWifiOnly)
+     SELECT id, ?, ? FROM posts
+     WHERE id IN (${posts.sql}) AND fetchOutcome IN ('pending', 'network')
+     ORDER BY rowId
+     ${JOB_CONFLICT_CLAUSE}`,
+    [priority, Number(isWifiOnly), ...posts.parameters],
+  );
+};
+
+/** Enqueues the fetched posts whose text is truncated or whose media URL no longer works. */
+export const enqueueRefetchJobs = async (
+  transaction: SqlExecutor,
+  posts: PostSet,
+  {priority, isWifiOnly}: JobOptions,
+): Promise<void> => {
+  await transaction.run(
+    `INSERT INTO fetch_jobs (postId, priority, isWifiOnly)
+     SELECT id, ?, ? FROM posts
+     WHERE id IN (${posts.sql}) AND fetchOutcome = 'fetched'
+       AND (contentLevel = ${ContentLevel.truncated} OR hasUnsupportedMedia OR failReason = 'not_found')
+     ${JOB_CONFLICT_CLAUSE}`,
+    [priority, Number(isWifiOnly), ...posts.parameters],
+  );
+};
+
+const FETCH_JOB_SELECT = `
+  SELECT fetch_jobs.id, postId, priority, isWifiOnly, attemptCount
+  FROM fetch_jobs CROSS JOIN posts ON posts.id = postId`;
+
+type FetchJobRow = Omit<FetchJob, 'isWifiOnly'> & {isWifiOnly: number};
+
+const toFetchJob = (row: FetchJobRow | undefined): FetchJob | null =>
+  row ? {...row, isWifiOnly: row.isWifiOnly === 1} : null;
+
+export const selectFetchJob = async (
+  executor: SqlExecutor,
+  jobId: number,
+): Promise<FetchJob | null> => {
+  const [row] = await executor.query<FetchJobRow>(
+    `${FETCH_JOB_SELECT} WHERE fetch_jobs.id = ?`,
+    [jobId],
+  );
+  return toFetchJob(row);
+};
+
+export const selectNextFetchJob = async (
+  executor: SqlExecutor,
+  maxPriority: JobPriority,
+  nowMs: number,
+): Promise<FetchJob | null> => {
+  const [row] = await executor.query<FetchJobRow>(
+    `${FETCH_JOB_SELECT}
+     WHERE priority <= ? AND notBeforeMs <= ? AND deleted = 0
+     ORDER BY priority, fetch_jobs.id LIMIT 1`,
+    [maxPriority, nowMs],
+  );
+  return toFetchJob(row);
+};
+
+export const setFetchJobPriority = async (
+  transaction: SqlExecutor,
+  jobId: number,
+  priority: JobPriority,
+): Promise<void> => {
+  await transaction.run('UPDATE fetch_jobs SET priority = ? WHERE id = ?', [
+    priority,
+    jobId,
+  ]);
+};
+
+/** The posts that the user saved or retried and whose fetch has no outcome yet. */
+export const selectPendingUserPostIds = async (
+  executor: SqlExecutor,
+): Promise<string[]> => {
+  const rows = await executor.query<FetchJobRow>(
+    `${FETCH_JOB_SELECT} WHERE priority <= ${JobPriority.selection} AND fetchOutcome = 'pending'`,
+  );
+  return rows.map(row => row.postId);
+};

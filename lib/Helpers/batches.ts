@@ -1,0 +1,7 @@
+export const splitIntoBatches = <Item>(
+  items: readonly Item[],
+  batchSize: number,
+): Item[][] =>
+  Array.from({length: Math.ceil(items.length / batchSize)}, (_, batchIndex) =>
+    items.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
+  );

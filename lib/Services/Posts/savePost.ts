@@ -1,0 +1,53 @@
+import {JobPriority} from '../../../types/jobs';
+import {unmarkPostsDeleted} from '../../Database/deletions';
+import {enqueueFetchJobs} from '../../Database/fetchJobs';
+import {insertPosts, setArchiveRequested} from '../../Database/postWrites';
+import {findStatusLink, MAX_LINK_TEXT_LENGTH} from '../../Helpers/statusLinks';
+import {UserError} from '../../Helpers/userError';
+import {updatePosts} from '../Vault/updatePosts';
+import {getCurrentTimestamp, type Vault} from '../Vault/vault';
+
+export interface SaveResult {
+  postId: string;
+  /** False when the post was in the vault already. */
+  isNew: boolean;
+}
+
+/**
+ * Commits the first post link in `text` and queues its fetch. It makes no request itself, so the
+ * post survives any failure that follows. Saving a post during its undo time cancels the delete.
+ */
+export const savePost = async (
+  vault: Vault,
+  text: string,
+  {
+    shouldArchive = vault.settings.getState().autoArchive,
+  }: {shouldArchive?: boolean} = {},
+): Promise<SaveResult> => {
+  if (text.length > MAX_LINK_TEXT_LENGTH) {
+    throw new UserError('That text is over 1 MB. Paste just the link.');
+  }
+  const link = findStatusLink(text);
+  if (!link) {
+    throw new UserError('Not a post link');
+  }
+  return updatePosts(vault, [link.statusId], async (transaction, posts) => {
+    const insertedIds = await insertPosts(
+      transaction,
+      [link],
+      getCurrentTimestamp(vault),
+    );
+    const isNew = insertedIds.length > 0;
+    if (isNew) {
+      await setArchiveRequested(transaction, posts, shouldArchive);
+    } else {
+      await unmarkPostsDeleted(transaction, posts);
+    }
+    // For an imported post that still awaits its fetch, this moves the job to the front.
+    await enqueueFetchJobs(transaction, posts, {
+      priority: JobPriority.user,
+      isWifiOnly: false,
+    });
+    return {postId: link.statusId, isNew};
+  });
+};

@@ -1,0 +1,33 @@
+import {startPurging} from '../Posts/deletePosts';
+import {startDownloadQueue} from '../Queues/downloadQueue';
+import {startFetchQueue} from '../Queues/fetchQueue';
+import type {Vault} from './vault';
+import type {BackgroundTask} from './worker';
+
+const TASK_STARTERS: ((vault: Vault) => BackgroundTask)[] = [
+  startPurging,
+  startFetchQueue,
+  startDownloadQueue,
+];
+
+/** Starts everything that runs for as long as the vault is open. */
+export const startBackgroundTasks = (vault: Vault): BackgroundTask => {
+  const tasks = TASK_STARTERS.map(startTask => startTask(vault));
+  return {
+    waitUntilIdle: async () => {
+      // A commit by one task can wake another, so repeat until a pass sees no commit.
+      let hasChanged = true;
+      const unsubscribe = vault.changes.subscribe(() => {
+        hasChanged = true;
+      });
+      while (hasChanged) {
+        hasChanged = false;
+        await Promise.all(tasks.map(task => task.waitUntilIdle()));
+      }
+      unsubscribe();
+    },
+    stop: async () => {
+      await Promise.all(tasks.map(task => task.stop()));
+    },
+  };
+};
