@@ -1,6 +1,84 @@
+import {faCloud} from '@fortawesome/free-solid-svg-icons/faCloud';
+import {faEyeSlash} from '@fortawesome/free-solid-svg-icons/faEyeSlash';
+import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
+import {faTowerBroadcast} from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAction} from '../../../lib/Stores/useAction';
+import {useVault} from '../../../lib/Stores/vaultContext';
+import {version} from '../../../package.json';
+import {SPACING} from '../../../styles/metrics';
+import {AppText} from '../../Common/AppText';
+import {Row} from '../../Common/Row';
+import {RowGroup} from '../../Common/RowGroup';
 import {Screen} from '../../Common/Screen';
+import {SectionTitle} from '../../Common/SectionTitle';
+import {MIT_LICENSE_PACKAGES} from './credits';
 
-export const AboutScreen = (): ReactElement => (
-  <Screen title="About">{null}</Screen>
-);
+const ICON_LICENSE_URL = 'https://fontawesome.com/license/free';
+
+export const AboutScreen = (): ReactElement => {
+  const {links} = useVault();
+  const openIconLicense = useAction(
+    () => links.openUrl(ICON_LICENSE_URL),
+    "Couldn't open the browser.",
+  );
+  return (
+    <Screen title="About">
+      <View style={styles.identity}>
+        <AppText variant="title">Nuthatch</AppText>
+        <AppText tone="muted">Social Media Archive</AppText>
+        <AppText
+          variant="secondary"
+          tone="muted">{`Version ${version}`}</AppText>
+      </View>
+
+      <SectionTitle>Privacy</SectionTitle>
+      <RowGroup>
+        <Row
+          icon={faEyeSlash}
+          title="No data is collected"
+          subtitle="No account, server, analytics or ads. The developer can't see what you save."
+        />
+        <Row
+          icon={faMobileScreen}
+          title="Your vault is on this phone"
+          subtitle="Posts, media, notes and tags are stored here, and archived posts open offline."
+        />
+        <Row
+          icon={faTowerBroadcast}
+          title="Posts load straight from X"
+          subtitle="If you connect X, your sign-in is kept on this phone and sent to x.com only."
+        />
+        <Row
+          icon={faCloud}
+          title="Cloud sync is your choice"
+          subtitle="Snapshots go to your own cloud storage only, without media or your sign-in."
+        />
+      </RowGroup>
+
+      <SectionTitle>Credits</SectionTitle>
+      <RowGroup>
+        <Row
+          title="Font Awesome Free"
+          subtitle="Icons by Fonticons, Inc., under CC BY 4.0"
+          onPress={openIconLicense.run}
+        />
+        <Row title="SQLite" subtitle="Public domain" />
+        <Row title="Notifee" subtitle="Apache License 2.0" />
+        <Row
+          title="Libraries under the MIT License"
+          subtitle={MIT_LICENSE_PACKAGES.join(', ')}
+        />
+      </RowGroup>
+
+      <AppText variant="secondary" tone="muted" isCentered>
+        Nuthatch is not affiliated with X Corp.
+      </AppText>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  identity: {alignItems: 'center', gap: 2, paddingVertical: SPACING.md},
+});

@@ -1,0 +1,54 @@
+import {faClockRotateLeft} from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
+import {faFileExport} from '@fortawesome/free-solid-svg-icons/faFileExport';
+import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
+import {faHardDrive} from '@fortawesome/free-solid-svg-icons/faHardDrive';
+import {faTags} from '@fortawesome/free-solid-svg-icons/faTags';
+import {faWrench} from '@fortawesome/free-solid-svg-icons/faWrench';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {Row} from '../../Common/Row';
+import {RowGroup} from '../../Common/RowGroup';
+
+export const VaultRows = (): ReactElement => {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <Row
+        icon={faHardDrive}
+        title="Storage used"
+        subtitle="Media, snapshots and database"
+        onPress={() => navigation.navigate('Storage')}
+      />
+      <Row
+        icon={faClockRotateLeft}
+        title="Backups"
+        subtitle="Snapshots and cloud sync"
+        onPress={() => navigation.navigate('Backups')}
+      />
+      <Row
+        icon={faWrench}
+        title="Repair My Vault"
+        subtitle="Find lost posts and reconnect media"
+        onPress={() => navigation.navigate('Repair')}
+      />
+      <Row
+        icon={faTags}
+        title="Tags"
+        subtitle="Rename, merge or delete"
+        onPress={() => navigation.navigate('Tags')}
+      />
+      <Row
+        icon={faFileImport}
+        title="Import"
+        subtitle="Links, likes, bookmarks or an exported vault"
+        onPress={() => navigation.navigate('Import')}
+      />
+      <Row
+        icon={faFileExport}
+        title="Export vault"
+        subtitle="Posts and media, to a folder you pick"
+        onPress={() => navigation.navigate('VaultExport')}
+      />
+    </RowGroup>
+  );
+};
