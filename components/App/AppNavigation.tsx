@@ -1,14 +1,22 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import {useMemo, type ReactElement} from 'react';
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {subscribeToAppLinks} from '../../lib/Services/appLinks';
 import {useTheme} from '../../lib/Stores/useTheme';
+import {useVault} from '../../lib/Stores/vaultContext';
+import type {RootStackParamList} from '../../types/navigation';
 import {OverlayHost} from '../Modals/OverlayHost';
+import {openLinkTarget} from './linking';
 import {RootNavigator} from './RootNavigator';
 
 export const AppNavigation = (): ReactElement => {
+  const vault = useVault();
+  const navigation = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
   const {colors, isDark} = useTheme();
   const theme = useMemo(
     (): NavigationTheme => ({
@@ -25,8 +33,21 @@ export const AppNavigation = (): ReactElement => {
     }),
     [colors, isDark],
   );
+
+  useEffect(() => {
+    if (isReady) {
+      return subscribeToAppLinks(vault, target =>
+        openLinkTarget(navigation, target),
+      );
+    }
+  }, [isReady, navigation, vault]);
+
   return (
-    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setIsReady(true)}
+      theme={theme}
+      documentTitle={{enabled: false}}>
       <OverlayHost>
         <RootNavigator />
       </OverlayHost>

@@ -1,11 +1,13 @@
 import {startPurging} from '../Posts/deletePosts';
 import {startDownloadQueue} from '../Queues/downloadQueue';
 import {startFetchQueue} from '../Queues/fetchQueue';
+import {startShareQueue} from '../shareQueue';
 import type {Vault} from './vault';
 import type {BackgroundTask} from './worker';
 
 const TASK_STARTERS: ((vault: Vault) => BackgroundTask)[] = [
   startPurging,
+  startShareQueue,
   startFetchQueue,
   startDownloadQueue,
 ];
