@@ -6,7 +6,7 @@ import type {
 } from '../../types/postSource';
 
 /** How the stand-in for X answers a request for the post. */
-export type SampleAccess =
+type SampleAccess =
   | 'public'
   /** The page is an empty shell; the embed endpoint has the post. */
   | 'embed_only'

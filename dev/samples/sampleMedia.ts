@@ -7,7 +7,7 @@ import type {SourceMedia} from '../../types/postSource';
  */
 export const DELIVERY_SEPARATOR = '--';
 
-export type MediaDelivery =
+type MediaDelivery =
   /** Sent in chunks over about four seconds. */
   | 'throttled'
   /** 404 in every size. */

@@ -6,15 +6,6 @@
 export const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
 
-/** Returns undefined when `text` is not JSON. */
-export const parseJson = (text: string): unknown => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-};
-
 /** Returns the value at the first of `paths` that holds one. */
 export const getValue = (root: unknown, ...paths: string[]): unknown => {
   for (const path of paths) {

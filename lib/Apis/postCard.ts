@@ -1,4 +1,5 @@
-import {getArray, getString, getValue, isObject, parseJson} from './jsonAccess';
+import {parseJson} from '../Helpers/json';
+import {getArray, getString, getValue, isObject} from './jsonAccess';
 
 const LIVE_CARD_NAME_REGEXP = /broadcast|audiospace/;
 const STREAM_BINDING_KEYS = ['player_stream_url', 'amplify_url_vmap'];
@@ -19,7 +20,7 @@ const getBinding = (card: unknown, key: string): string | undefined => {
 
 /** Returns the media entities of a unified card in display order. */
 export const getCardMediaEntities = (tweet: unknown): unknown[] => {
-  const card = parseJson(getBinding(getCard(tweet), 'unified_card') ?? 'null');
+  const card = parseJson(getBinding(getCard(tweet), 'unified_card') ?? '');
   const entitiesById = getValue(card, 'media_entities');
   if (!isObject(entitiesById)) {
     return [];

@@ -13,14 +13,14 @@ export const decodeHtmlEntities = (text: string): string =>
   text.replace(/&(?:amp|gt|lt);/g, entity => HTML_ENTITIES[entity]);
 
 /** The Relay schema gives only `indices`, which count code points of the escaped text. */
-const getMediaLink = (mediaEntity: unknown, escapedText: string): string =>
-  getString(mediaEntity, 'url') ??
-  Array.from(escapedText)
-    .slice(
-      getInteger(mediaEntity, 'indices.0') ?? 0,
-      getInteger(mediaEntity, 'indices.1') ?? 0,
-    )
-    .join('');
+const getMediaLink = (mediaEntity: unknown, codePoints: string[]): string => {
+  const startIndex = getInteger(mediaEntity, 'indices.0') ?? 0;
+  const endIndex = getInteger(mediaEntity, 'indices.1') ?? 0;
+  return (
+    getString(mediaEntity, 'url') ??
+    codePoints.slice(startIndex, endIndex).join('')
+  );
+};
 
 export const getNote = (tweet: unknown): unknown => {
   const note = getValue(tweet, 'note_tweet.note_tweet_results.result');
@@ -55,8 +55,9 @@ export const readPostText = (
       getString(entity, 'expanded_url'),
     );
   }
+  const codePoints = Array.from(shortText);
   for (const entity of mediaEntities) {
-    replacements.set(getMediaLink(entity, shortText), '');
+    replacements.set(getMediaLink(entity, codePoints), '');
   }
 
   // Note text is not escaped.

@@ -21,6 +21,10 @@ const BLOCK_PAGE_REGEXP =
 
 export const isLoginUrl = (url: string): boolean => LOGIN_URL_REGEXP.test(url);
 
+/** X loads this script for every visitor without a session, whether or not the post is readable. */
+export const isLoggedOutPage = (html: string): boolean =>
+  html.includes('entry-client-logged-out') || LOGIN_PAGE_REGEXP.test(html);
+
 interface PostCopy {
   content: PostContent;
   /** The number of parts that a reduced copy can lack. */
@@ -65,7 +69,7 @@ const findMostCompleteCopy = (
         second.memberCount - first.memberCount,
     )[0]?.content;
 
-const classifyPageWithoutData = (html: string): RefusalReason => {
+const classifyPage = (html: string): RefusalReason => {
   if (LOGIN_PAGE_REGEXP.test(html)) {
     return 'auth_required';
   }
@@ -84,11 +88,10 @@ export const decodePostReplies = (
     return {outcome: 'post', ...content};
   }
   return {
-    outcome: selectRefusal(
-      payloads.length > 0
-        ? payloads.map(payload => classifyRefusal(payload, statusId))
-        : texts.map(classifyPageWithoutData),
-    ),
+    outcome: selectRefusal([
+      ...payloads.map(payload => classifyRefusal(payload, statusId)),
+      ...texts.map(classifyPage),
+    ]),
   };
 };
 

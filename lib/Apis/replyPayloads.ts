@@ -1,4 +1,5 @@
-import {isObject, parseJson} from './jsonAccess';
+import {parseJson} from '../Helpers/json';
+import {isObject} from './jsonAccess';
 
 const CONTROL_ESCAPES: Record<string, string> = {
   0: '\0',

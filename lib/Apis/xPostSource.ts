@@ -8,7 +8,7 @@ import type {
 import {buildStatusUrl, isStatusId} from '../Helpers/statusLinks';
 import {X_MEDIA_HOSTS} from './postMedia';
 import {selectRefusal} from './refusals';
-import {decodePostReplies} from './replyDecoder';
+import {decodePostReplies, isLoggedOutPage} from './replyDecoder';
 import {buildEmbedUrl, requestPost} from './xRequests';
 
 /** Covers the page and the embed endpoint together. */
@@ -98,12 +98,15 @@ const fetchSignedIn = async (
   if (page.result.outcome === 'post') {
     return page.result;
   }
-  if (page.isLoggedOut) {
-    access.reportExpiredSession();
-    return page.result;
-  }
   const replyTexts = await readWebViewTexts(options.clock, statusId, access);
-  return decodePostReplies(replyTexts, statusId);
+  const result = decodePostReplies(replyTexts, statusId);
+  // iOS drops the Cookie header on a redirect, so a signed-in web view overrules a logged-out page.
+  const isWebViewSignedIn =
+    replyTexts.length > 0 && !replyTexts.some(isLoggedOutPage);
+  if (page.isLoggedOut && !isWebViewSignedIn && result.outcome !== 'post') {
+    access.reportExpiredSession();
+  }
+  return result;
 };
 
 /** Reads posts from X; docs/reading-x.md describes the steps. */

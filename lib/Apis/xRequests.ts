@@ -1,7 +1,12 @@
 import type {AxiosInstance, AxiosResponse} from 'axios';
 import type {FetchResult} from '../../types/postSource';
 import {getString} from './jsonAccess';
-import {decodePostReply, isLoginUrl, MAX_REPLY_BYTES} from './replyDecoder';
+import {
+  decodePostReply,
+  isLoggedOutPage,
+  isLoginUrl,
+  MAX_REPLY_BYTES,
+} from './replyDecoder';
 
 const REQUEST_HEADERS = {
   Accept: 'text/html,application/json',
@@ -41,15 +46,19 @@ const classifyResponse = (
   response: AxiosResponse<string>,
   statusId: string,
 ): FetchResult => {
+  const {status, data} = response;
   if (isLoginWall(response)) {
     return {outcome: 'auth_required'};
   }
-  const result = decodePostReply(response.data, statusId);
-  if (response.status === 200 || result.outcome !== 'unsupported') {
+  if (status === 429 || status >= 500) {
+    return {outcome: 'network'};
+  }
+  const result = decodePostReply(data, statusId);
+  if (status === 200 || result.outcome !== 'unsupported') {
     return result;
   }
-  // Every other status is a rate limit, a server error or a block page.
-  return {outcome: response.status === 404 ? 'not_found' : 'network'};
+  // An unexplained 403 is a block page, which says nothing about the post.
+  return {outcome: status === 404 ? 'not_found' : 'network'};
 };
 
 /** Sends one GET request and decodes the response. Never rejects. */
@@ -76,9 +85,7 @@ export const requestPost = async (
     });
     return {
       result: classifyResponse(response, statusId),
-      isLoggedOut:
-        isLoginWall(response) ||
-        response.data.includes('entry-client-logged-out'),
+      isLoggedOut: isLoginWall(response) || isLoggedOutPage(response.data),
     };
   } catch {
     return {

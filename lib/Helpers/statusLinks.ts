@@ -25,17 +25,18 @@ const HOST = ignoreCase('(?:www\\.)?(?:x|(?:mobile\\.)?twitter)\\.com');
 
 const HANDLE = `(?:${ignoreCase(`i${SLASH}web`)}|([A-Za-z0-9_]{1,50}))`;
 
-const INVISIBLE_CHARACTER =
-  '[\\u00AD\\u061C\\u200B-\\u200F\\u202A-\\u202E\\u2060-\\u2069\\uFEFF]';
+/** Invisible formatting characters and the ellipsis. */
+const ID_INTERRUPTION =
+  '[\\u00AD\\u061C\\u200B-\\u200F\\u2026\\u202A-\\u202E\\u2060-\\u2069\\uFEFF]';
 
 /**
  * At most 20 digits (64 bits), captured without leading zeros so that a post has one id. A prefix
  * of an id names another post, so an id is rejected when it is shorter than current ids and ends
- * in an ellipsis, or when more digits follow an invisible character.
+ * in an ellipsis, or when its digits continue after an interruption.
  */
 const STATUS_ID =
   '0{0,20}([1-9][0-9]{18,19}|[1-9][0-9]{0,17}(?!\\u2026|\\.\\.\\.))' +
-  `(?![A-Za-z_]|${INVISIBLE_CHARACTER}{0,8}[0-9])`;
+  `(?![A-Za-z_]|${ID_INTERRUPTION}{0,8}[0-9])`;
 
 /**
  * Matches a link to a post on X. Group 1 is the handle (unset for `/i/web/`), group 2 the status id.

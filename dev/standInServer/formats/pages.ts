@@ -5,7 +5,7 @@ const ENCODING_KINDS = {
   C3: ['1', '0'],
 };
 
-export type PageEncoding = keyof typeof ENCODING_KINDS;
+type PageEncoding = keyof typeof ENCODING_KINDS;
 
 export const PAGE_ENCODINGS = Object.keys(ENCODING_KINDS) as PageEncoding[];
 
