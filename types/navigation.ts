@@ -16,7 +16,6 @@ export type RootStackParamList = {
     postId: string;
     mediaId: string;
     query?: PostQuery;
-    positionSec?: number;
   };
   Collections: undefined;
   CollectionPosts: {collectionId: string};

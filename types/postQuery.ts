@@ -28,6 +28,8 @@ export interface PostFilter {
   states: readonly PostState[];
   dateRange: DateRange | null;
   collectionId: string | null;
+  /** Only posts with at least one media item, as the grid lists. */
+  hasMedia: boolean;
   /** Only posts with a media file whose status is `missing`. */
   hasMissingMedia: boolean;
 }

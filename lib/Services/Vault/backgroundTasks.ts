@@ -1,6 +1,7 @@
 import {startPurging} from '../Posts/deletePosts';
 import {startDownloadQueue} from '../Queues/downloadQueue';
 import {startFetchQueue} from '../Queues/fetchQueue';
+import {startSearchIndexing} from '../Search/searchIndexing';
 import {startShareQueue} from '../shareQueue';
 import type {Vault} from './vault';
 import type {BackgroundTask} from './worker';
@@ -10,6 +11,7 @@ const TASK_STARTERS: ((vault: Vault) => BackgroundTask)[] = [
   startShareQueue,
   startFetchQueue,
   startDownloadQueue,
+  startSearchIndexing,
 ];
 
 /** Starts everything that runs for as long as the vault is open. */
