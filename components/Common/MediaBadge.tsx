@@ -4,17 +4,12 @@ import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {formatCount, formatDuration} from '../../lib/Helpers/formatting';
+import {MEDIA_KIND_LABELS} from '../../lib/Helpers/mediaItems';
 import {createThemedStyles} from '../../lib/Stores/useTheme';
 import {COMPACT_FONT_SCALE, SPACING} from '../../styles/metrics';
 import type {MediaKind} from '../../types/post';
 import {AppText} from './AppText';
 import {Icon, type IconDefinition} from './Icon';
-
-const KIND_LABELS: Record<MediaKind, string> = {
-  video: 'Video',
-  gif: 'GIF',
-  image: 'Image',
-};
 
 interface MediaBadgeProps {
   kind: MediaKind;
@@ -57,7 +52,7 @@ export const MediaBadge = (props: MediaBadgeProps): ReactElement => {
       aria-label={
         props.itemCount && props.itemCount > 1
           ? formatCount(props.itemCount, 'media item')
-          : KIND_LABELS[props.kind]
+          : MEDIA_KIND_LABELS[props.kind]
       }
       style={styles.badge}>
       {icon && <Icon icon={icon} size={11} tone="onScrim" />}

@@ -36,8 +36,8 @@ export const Screen = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  // The tab bar already covers the bottom inset.
-  const bottomInset = isTab ? 0 : insets.bottom;
+  // The tab bar covers the bottom inset, unless an action bar replaces it.
+  const bottomInset = isTab && !actionBar ? 0 : insets.bottom;
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
   const hasBottomBar = Boolean(footer || actionBar);
   return (

@@ -3,7 +3,7 @@ import {faCirclePlus} from '@fortawesome/free-solid-svg-icons/faCirclePlus';
 import {faGear} from '@fortawesome/free-solid-svg-icons/faGear';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {createThemedStyles} from '../../lib/Stores/useTheme';
 import type {TabParamList} from '../../types/navigation';
 import {ActionBar, type BarAction} from './ActionBar';
@@ -15,12 +15,19 @@ const TAB_ICONS: Record<keyof TabParamList, IconDefinition> = {
   Settings: faGear,
 };
 
+/** A screen hides it with the option `tabBarStyle: {display: 'none'}`. */
 export const TabBar = ({
   state,
+  descriptors,
   navigation,
   insets,
-}: BottomTabBarProps): ReactElement => {
+}: BottomTabBarProps): ReactElement | null => {
   const styles = useStyles();
+  const {tabBarStyle} = descriptors[state.routes[state.index].key].options;
+  if (StyleSheet.flatten(tabBarStyle)?.display === 'none') {
+    return null;
+  }
+
   const actions = state.routes.map((route, index): BarAction => {
     const isSelected = index === state.index;
     return {

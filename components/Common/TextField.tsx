@@ -2,6 +2,7 @@ import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExc
 import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {formatNumber} from '../../lib/Helpers/formatting';
+import {countCharacters} from '../../lib/Helpers/userText';
 import {createThemedStyles, useTheme} from '../../lib/Stores/useTheme';
 import {RADII, SPACING} from '../../styles/metrics';
 import {TYPOGRAPHY} from '../../styles/typography';
@@ -102,13 +103,13 @@ const CharacterCounter = ({
   text,
   characterLimit,
 }: CharacterCounterProps): ReactElement => {
-  const codePointCount = Array.from(text).length;
+  const characterCount = countCharacters(text);
   return (
     <AppText
       variant="secondary"
-      tone={codePointCount > characterLimit ? 'danger' : 'muted'}
+      tone={characterCount > characterLimit ? 'danger' : 'muted'}
       style={useStyles().counter}>
-      {`${formatNumber(codePointCount)} / ${formatNumber(characterLimit)}`}
+      {`${formatNumber(characterCount)} / ${formatNumber(characterLimit)}`}
     </AppText>
   );
 };

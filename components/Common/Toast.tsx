@@ -47,8 +47,7 @@ export const Toast = ({
     // A toast without an action lets touches through to the control below it.
     <Animated.View
       role="status"
-      pointerEvents={action ? 'auto' : 'none'}
-      style={[styles.toast, animatedStyle]}>
+      style={[styles.toast, !action && styles.untouchable, animatedStyle]}>
       <AppText tone="inverse" style={styles.message}>
         {message}
       </AppText>
@@ -77,6 +76,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.card,
     backgroundColor: colors.text,
   },
+  untouchable: {pointerEvents: 'none'},
   message: {
     flex: 1,
     paddingHorizontal: SPACING.lg,

@@ -1,6 +1,5 @@
 import {createContext, useEffect, useState, type ReactElement} from 'react';
 import {
-  BackHandler,
   KeyboardAvoidingView,
   Pressable,
   StyleSheet,
@@ -17,6 +16,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {removeSheet, type SheetEntry} from '../../lib/Stores/sheetStore';
 import {createThemedStyles} from '../../lib/Stores/useTheme';
 import {ANIMATION_DURATION_MS, RADII, SPACING} from '../../styles/metrics';
+import {useBackButton} from '../Common/useBackButton';
 
 interface SheetControls {
   dragOffset: SharedValue<number>;
@@ -51,18 +51,7 @@ export const SheetFrame = ({
     }
   }, [id, isClosing, visibility]);
 
-  useEffect(() => {
-    if (isTopmost) {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onClose?.();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }
-  }, [isTopmost, onClose]);
+  useBackButton(isTopmost, onClose);
 
   const backdropStyle = useAnimatedStyle(() => ({opacity: visibility.get()}));
   const panelStyle = useAnimatedStyle(() => ({

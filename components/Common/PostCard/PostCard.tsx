@@ -22,6 +22,7 @@ interface PostCardProps extends Pick<
   onLongPress?(post: Post): void;
   /** Undefined outside the selection mode. */
   isSelected?: boolean;
+  /** From `getSearchTerms`. */
   highlightTerms?: readonly string[];
 }
 
@@ -32,6 +33,7 @@ export const PostCard = memo(
     onPress,
     onLongPress,
     isSelected,
+    highlightTerms = [],
     accessibilityActions,
     onAccessibilityAction,
   }: PostCardProps) => {
@@ -63,8 +65,13 @@ export const PostCard = memo(
           }
           rating={post.rating}
           tagNames={post.tags.map(tag => tag.name)}
+          highlightTerms={highlightTerms}
           stateChip={<PostStateChip post={post} />}>
-          <Summary post={post} isSelected={isSelected} />
+          <Summary
+            post={post}
+            isSelected={isSelected}
+            highlightTerms={highlightTerms}
+          />
         </PostCardLayout>
         {post.state === 'archiving' && (
           <DownloadProgress key={post.id} post={post} />

@@ -13,6 +13,7 @@ interface PostCardLayoutProps {
   thumbnail?: ReactNode;
   rating: number;
   tagNames: readonly string[];
+  highlightTerms?: readonly string[];
   stateChip: ReactNode;
 }
 
@@ -22,6 +23,7 @@ export const PostCardLayout = ({
   thumbnail,
   rating,
   tagNames,
+  highlightTerms = [],
   stateChip,
 }: PostCardLayoutProps): ReactElement => (
   <View style={styles.layout}>
@@ -31,7 +33,9 @@ export const PostCardLayout = ({
     </View>
     <View style={styles.footer}>
       {rating > 0 && <StarRating rating={rating} />}
-      {tagNames.length > 0 && <TagList tagNames={tagNames} />}
+      {tagNames.length > 0 && (
+        <TagList tagNames={tagNames} highlightTerms={highlightTerms} />
+      )}
       <View style={styles.state}>{stateChip}</View>
     </View>
   </View>

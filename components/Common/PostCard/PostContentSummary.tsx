@@ -2,7 +2,7 @@ import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangl
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatRelativeDate, formatUrl} from '../../../lib/Helpers/formatting';
-import {getTextDirection} from '../../../lib/Helpers/textDirection';
+
 import {getAvatarUri} from '../../../lib/Services/Posts/readPosts';
 import {usePostStatus} from '../../../lib/Stores/usePostStatus';
 import {useVault} from '../../../lib/Stores/vaultContext';
@@ -12,21 +12,25 @@ import {AppText} from '../AppText';
 import {Avatar} from '../Avatar';
 import {Icon} from '../Icon';
 import {SelectionMark} from '../SelectionMark';
+import {HighlightedText} from './HighlightedText';
 import {PostByline} from './PostByline';
+import {PostExcerpt} from './PostExcerpt';
 
 interface PostContentSummaryProps {
   post: Post;
   isSelected?: boolean;
+  highlightTerms: readonly string[];
 }
 
 /** The text column of a post with content. */
 export const PostContentSummary = ({
   post,
   isSelected,
+  highlightTerms,
 }: PostContentSummaryProps): ReactElement => {
   const vault = useVault();
   const name = post.authorName || post.authorHandle || 'Unknown author';
-  const text = post.text.slice(0, 300);
+
   return (
     <>
       <PostByline
@@ -37,15 +41,20 @@ export const PostContentSummary = ({
             <SelectionMark isSelected={isSelected} />
           )
         }
-        name={name}
-        handle={post.authorHandle && `@${post.authorHandle}`}
+        name={<HighlightedText text={name} terms={highlightTerms} />}
+        handle={
+          post.authorHandle && (
+            <HighlightedText
+              text={`@${post.authorHandle}`}
+              terms={highlightTerms}
+            />
+          )
+        }
         dateText={
           post.postedAt && formatRelativeDate(post.postedAt, vault.clock.now())
         }
       />
-      <AppText numberOfLines={3} direction={getTextDirection(text)}>
-        {text}
-      </AppText>
+      <PostExcerpt post={post} highlightTerms={highlightTerms} />
       {(post.state === 'degraded' || post.state === 'failed') && (
         <PostWarning post={post} />
       )}

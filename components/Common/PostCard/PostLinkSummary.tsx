@@ -10,16 +10,20 @@ import {AppText} from '../AppText';
 import {IconTile} from '../IconTile';
 import {POST_STATE_APPEARANCES} from '../PostStateChip';
 import {SelectionMark} from '../SelectionMark';
+import {HighlightedText} from './HighlightedText';
+import {PostExcerpt} from './PostExcerpt';
 
 interface PostLinkSummaryProps {
   post: Post;
   isSelected?: boolean;
+  highlightTerms: readonly string[];
 }
 
 /** The text column of a post of which only the URL is known. */
 export const PostLinkSummary = ({
   post,
   isSelected,
+  highlightTerms,
 }: PostLinkSummaryProps): ReactElement => {
   const {cause} = usePostStatus(post);
   const {tint} = POST_STATE_APPEARANCES[post.state];
@@ -35,13 +39,14 @@ export const PostLinkSummary = ({
       )}
       <View style={styles.texts}>
         <AppText weight="semibold" numberOfLines={1} style={styles.url}>
-          {formatUrl(post.url)}
+          <HighlightedText text={formatUrl(post.url)} terms={highlightTerms} />
         </AppText>
         {cause && (
           <AppText variant="secondary" tone="muted">
             {cause}
           </AppText>
         )}
+        <PostExcerpt post={post} highlightTerms={highlightTerms} />
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {findMatchRanges} from '../../../lib/Helpers/highlighting';
 import {createThemedStyles} from '../../../lib/Stores/useTheme';
 import {SPACING} from '../../../styles/metrics';
 import {AppText} from '../AppText';
@@ -28,21 +29,37 @@ const getFittingTagCount = (
 
 interface TagListProps {
   tagNames: readonly string[];
+  highlightTerms: readonly string[];
 }
 
-/** One line of tags, with the number of those that do not fit. */
-export const TagList = ({tagNames}: TagListProps): ReactElement => {
+/** One line of tags, with the number of those that do not fit. Tags that match the search come first. */
+export const TagList = ({
+  tagNames,
+  highlightTerms,
+}: TagListProps): ReactElement => {
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
   const [width, setWidth] = useState(INITIAL_WIDTH);
-  const visibleCount = getFittingTagCount(tagNames, width / fontScale);
+  const matchingNames = tagNames.filter(
+    name => findMatchRanges(name, highlightTerms).length > 0,
+  );
+  const orderedNames = Array.from(new Set([...matchingNames, ...tagNames]));
+  const visibleCount = getFittingTagCount(orderedNames, width / fontScale);
   return (
     <View
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={styles.list}>
-      {tagNames.slice(0, visibleCount).map(name => (
-        <View key={name} style={styles.tag}>
-          <AppText variant="caption" tone="muted" numberOfLines={1}>
+      {orderedNames.slice(0, visibleCount).map(name => (
+        <View
+          key={name}
+          style={[
+            styles.tag,
+            matchingNames.includes(name) && styles.matchingTag,
+          ]}>
+          <AppText
+            variant="caption"
+            tone={matchingNames.includes(name) ? 'onAccentSoft' : 'muted'}
+            numberOfLines={1}>
             {name}
           </AppText>
         </View>
@@ -74,4 +91,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: 6,
     backgroundColor: colors.surfaceMuted,
   },
+  matchingTag: {backgroundColor: colors.accentSoft},
 }));

@@ -3,7 +3,7 @@ import {faEyeSlash} from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import {faTowerBroadcast} from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import {useAction} from '../../../lib/Stores/useAction';
 import {useVault} from '../../../lib/Stores/vaultContext';
 import {version} from '../../../package.json';
@@ -26,6 +26,11 @@ export const AboutScreen = (): ReactElement => {
   return (
     <Screen title="About">
       <View style={styles.identity}>
+        <Image
+          aria-hidden
+          source={require('../../../assets/logo.png')}
+          style={styles.logo}
+        />
         <AppText variant="title">Nuthatch</AppText>
         <AppText tone="muted">Social Media Archive</AppText>
         <AppText
@@ -81,4 +86,5 @@ export const AboutScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
   identity: {alignItems: 'center', gap: 2, paddingVertical: SPACING.md},
+  logo: {width: 84, height: 84, marginBottom: SPACING.md},
 });

@@ -1,0 +1,35 @@
+import {Fragment, type ReactElement} from 'react';
+import {Text} from 'react-native';
+import {findMatchRanges} from '../../../lib/Helpers/highlighting';
+import {createThemedStyles} from '../../../lib/Stores/useTheme';
+
+interface HighlightedTextProps {
+  text: string;
+  terms: readonly string[];
+}
+
+/** Goes inside an `AppText`. */
+export const HighlightedText = ({
+  text,
+  terms,
+}: HighlightedTextProps): ReactElement => {
+  const styles = useStyles();
+  const ranges = findMatchRanges(text, terms);
+  return (
+    <>
+      {text.slice(0, ranges[0]?.start)}
+      {ranges.map(({start, end}, index) => (
+        <Fragment key={start}>
+          <Text testID="search-match" style={styles.match}>
+            {text.slice(start, end)}
+          </Text>
+          {text.slice(end, ranges[index + 1]?.start)}
+        </Fragment>
+      ))}
+    </>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  match: {color: colors.onAccentSoft, backgroundColor: colors.accentSoft},
+}));
