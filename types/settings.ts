@@ -22,5 +22,7 @@ export interface Settings {
   wifiOnly: boolean;
   cloudSync: boolean;
   xConnected: boolean;
+  /** X ended the last session, and the user has neither signed in again nor disconnected. */
+  isXSessionExpired: boolean;
   isBulkFetchPaused: boolean;
 }

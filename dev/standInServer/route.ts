@@ -1,4 +1,5 @@
 import type {ServerResponse} from 'node:http';
+import {mapToStandInUrl} from './standInUrl';
 
 export interface StandInRequest {
   method: string;
@@ -45,6 +46,10 @@ export const sendHtml = (
 
 export const sendJson = (response: ServerResponse, value: unknown): void =>
   sendText(response, 200, 'application/json', JSON.stringify(value));
+
+export const sendRedirect = (response: ServerResponse, xUrl: string): void => {
+  response.writeHead(302, {Location: mapToStandInUrl(xUrl, '')}).end();
+};
 
 export const sendNotFound = (response: ServerResponse): void =>
   sendHtml(response, '<!DOCTYPE html><title>Page not found / X</title>', 404);

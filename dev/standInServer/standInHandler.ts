@@ -1,11 +1,20 @@
 import type {IncomingMessage, ServerResponse} from 'node:http';
 import {sendHtml, sendNotFound, type Route, type StandInRequest} from './route';
+import {BOOKMARK_ROUTES} from './routes/bookmarkRoutes';
 import {embedRoute} from './routes/embedRoute';
 import {mediaRoute} from './routes/mediaRoute';
 import {postPageRoute, postQueryRoute} from './routes/postPageRoutes';
+import {SIGN_IN_ROUTES} from './routes/signInRoutes';
 import {FORWARDED_HEADER_PREFIX, mapFromStandInUrl} from './standInUrl';
 
-const ROUTES: Route[] = [postPageRoute, postQueryRoute, embedRoute, mediaRoute];
+const ROUTES: Route[] = [
+  postPageRoute,
+  postQueryRoute,
+  embedRoute,
+  mediaRoute,
+  ...SIGN_IN_ROUTES,
+  ...BOOKMARK_ROUTES,
+];
 
 export interface StandInHandler {
   /** Every request so far, oldest first. */

@@ -17,6 +17,7 @@ const settingsSchema = z.object({
   wifiOnly: z.boolean().catch(false),
   cloudSync: z.boolean().catch(false),
   xConnected: z.boolean().catch(false),
+  isXSessionExpired: z.boolean().catch(false),
   isBulkFetchPaused: z.boolean().catch(false),
 });
 

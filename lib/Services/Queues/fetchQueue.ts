@@ -10,6 +10,7 @@ import {setFetchOutcome} from '../../Database/postWrites';
 import {updatePosts} from '../Vault/updatePosts';
 import {isOnline, type Vault} from '../Vault/vault';
 import {startWorker, type BackgroundTask} from '../Vault/worker';
+import {getSignedInAccess} from '../XSession/xSession';
 import {recordFetchResult} from './fetchJob';
 
 /** The least time between paced fetches. It doubles with each consecutive `network` outcome. */
@@ -29,7 +30,11 @@ const runFetchJob = async (
   vault: Vault,
   job: FetchJob,
 ): Promise<FetchResult['outcome']> => {
-  const result = await vault.postSource.fetchPost(job.postId);
+  const signedInAccess =
+    job.priority <= JobPriority.selection
+      ? await getSignedInAccess(vault)
+      : null;
+  const result = await vault.postSource.fetchPost(job.postId, signedInAccess);
   try {
     await recordFetchResult(vault, job, result);
     return result.outcome;
