@@ -2,8 +2,12 @@ import type notifeeModule from '@notifee/react-native';
 import type * as Permissions from 'react-native-permissions';
 import type {KeyValueStorage, Notifications} from '../../types/device';
 
-const WAS_REQUESTED_KEY = 'platform.wasNotificationPermissionRequested';
+const WAS_REFUSED_KEY = 'platform.wasNotificationPermissionRefused';
 const CHANNEL = {id: 'vault', name: 'Saved posts and recovery'};
+
+/** `limited` is iOS's provisional authorization. */
+const isGranted = (status: Permissions.PermissionStatus): boolean =>
+  status === 'granted' || status === 'limited';
 
 interface NotificationModules {
   notifee: typeof notifeeModule;
@@ -22,19 +26,21 @@ export const createNotifications = ({
   return {
     getPermission: async () => {
       const {status} = await permissions.checkNotifications();
-      if (status === 'granted' || status === 'limited') {
+      if (isGranted(status)) {
         return 'granted';
       }
       // `denied` means requestable; Android reports it both before and after a refusal.
       const isUndetermined =
         status === 'denied' &&
-        (await storage.getItem(WAS_REQUESTED_KEY)) === null;
+        (await storage.getItem(WAS_REFUSED_KEY)) === null;
       return isUndetermined ? 'undetermined' : 'denied';
     },
     requestPermission: async () => {
       const {status} = await permissions.requestNotifications(['alert']);
-      await storage.setItem(WAS_REQUESTED_KEY, 'true');
-      return status === 'granted' || status === 'limited';
+      if (!isGranted(status)) {
+        await storage.setItem(WAS_REFUSED_KEY, 'true');
+      }
+      return isGranted(status);
     },
     showNotification: async (title, body) => {
       // Idempotent on Android, and without effect on iOS.
