@@ -22,19 +22,24 @@ export const getSchemaVersion = async (
   return row.user_version;
 };
 
+export const runPendingMigrations = async (
+  transaction: SqlExecutor,
+  migrations: readonly Migration[],
+): Promise<void> => {
+  for (const migrate of migrations.slice(await getSchemaVersion(transaction))) {
+    await migrate(transaction);
+  }
+  await transaction.run(`PRAGMA user_version = ${migrations.length}`);
+};
+
 /** Runs every pending migration in one transaction, so a failure leaves the database unchanged. */
 export const migrateDatabase = async (
   database: Database,
   migrations: readonly Migration[],
 ): Promise<void> => {
-  const schemaVersion = await getSchemaVersion(database);
-  if (schemaVersion >= migrations.length) {
-    return;
+  if ((await getSchemaVersion(database)) < migrations.length) {
+    await database.runTransaction(transaction =>
+      runPendingMigrations(transaction, migrations),
+    );
   }
-  await database.runTransaction(async transaction => {
-    for (const migrate of migrations.slice(schemaVersion)) {
-      await migrate(transaction);
-    }
-    await transaction.run(`PRAGMA user_version = ${migrations.length}`);
-  });
 };

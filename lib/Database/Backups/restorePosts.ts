@@ -1,0 +1,130 @@
+import type {RestoreCounts} from '../../../types/snapshot';
+import type {SqlExecutor} from '../database';
+import {deletePostRows} from '../deletions';
+import {
+  buildGainingPostsSelect,
+  buildStaleLinksClause,
+  LABEL_SCHEMAS,
+  type LabelSchema,
+} from './restoreLabels';
+import {buildActionCondition, createPlannedPostSet} from './restorePlan';
+import {buildColumnList, selectColumnNames} from './tableSchemas';
+
+/** These columns describe one phone, so restored rows take their defaults. */
+const DEVICE_COLUMNS = {
+  posts: ['rowId', 'avatarPath', 'deleted', 'deletionId', 'isMediaKept'],
+  media_items: ['status', 'errorCode', 'bytes', 'localPath', 'thumbnailPath'],
+};
+
+const PLANNED_PAIRS = `
+  temp.restore_plan
+  CROSS JOIN main.posts AS local ON local.id = postId
+  CROSS JOIN snapshot.posts AS incoming ON incoming.id = postId`;
+
+const FULLER_CONTENT_SELECT = `
+  SELECT postId FROM ${PLANNED_PAIRS}
+  WHERE ${buildActionCondition(['replace', 'adopt', 'extend', 'keep'])} AND (
+    incoming.contentLevel > local.contentLevel OR (incoming.contentLevel = local.contentLevel AND (
+      length(incoming.text) > length(local.text)
+      OR ${['postedAt', 'avatarUrl', 'quotedPost', 'article']
+        .map(
+          column =>
+            `(local.${column} IS NULL AND incoming.${column} IS NOT NULL)`,
+        )
+        .join(' OR ')}
+      OR EXISTS (
+        SELECT 1 FROM snapshot.media_items AS item WHERE item.postId = incoming.id AND NOT EXISTS (
+          SELECT 1 FROM main.media_items WHERE id = item.id AND (remoteUrl <> '' OR item.remoteUrl = ''))))))`;
+
+/** The existing posts of which the snapshot has content that the vault lacks. */
+export const selectFullerPostIds = async (
+  executor: SqlExecutor,
+): Promise<string[]> => {
+  const rows = await executor.query<{postId: string}>(FULLER_CONTENT_SELECT);
+  return rows.map(row => row.postId);
+};
+
+/** Call it before the plan is applied. `replacedLabels` are those whose stale links are dropped. */
+export const countPlannedChanges = async (
+  executor: SqlExecutor,
+  replacedLabels: readonly LabelSchema[],
+): Promise<RestoreCounts> => {
+  const changeSelects = [
+    `SELECT postId FROM ${PLANNED_PAIRS}
+     WHERE ${buildActionCondition(['replace', 'adopt'])} AND (local.rating, local.note) <> (incoming.rating, incoming.note)`,
+    FULLER_CONTENT_SELECT,
+    ...LABEL_SCHEMAS.map(buildGainingPostsSelect),
+    ...replacedLabels.map(
+      schema => `SELECT postId ${buildStaleLinksClause(schema)}`,
+    ),
+  ];
+  const [{postCount, ...counts}] = await executor.query<
+    Omit<RestoreCounts, 'keptCount'> & {postCount: number}
+  >(
+    `SELECT
+       (SELECT count(*) FROM (${createPlannedPostSet(['add']).sql})) AS addedCount,
+       (SELECT count(*) FROM (${changeSelects.join(' UNION ')})) AS changedCount,
+       (SELECT count(*) FROM (${createPlannedPostSet(['remove']).sql})) AS removedCount,
+       (SELECT count(*) FROM main.posts WHERE deleted = 0) AS postCount`,
+  );
+  return {
+    ...counts,
+    keptCount: postCount - counts.changedCount - counts.removedCount,
+  };
+};
+
+const copyAddedRows = async (
+  transaction: SqlExecutor,
+  table: keyof typeof DEVICE_COLUMNS,
+  postIdColumn: string,
+): Promise<void> => {
+  const columns = await selectColumnNames(transaction, table);
+  const columnList = buildColumnList(
+    columns.filter(column => !DEVICE_COLUMNS[table].includes(column)),
+  );
+  await transaction.run(
+    `INSERT INTO main.${table} (${columnList})
+     SELECT ${columnList} FROM snapshot.${table} AS incoming
+     WHERE (SELECT action FROM temp.restore_plan WHERE postId = incoming.${postIdColumn}) = 'add'
+     ORDER BY rowid
+     ON CONFLICT DO NOTHING`,
+  );
+};
+
+export const insertPlannedPosts = async (
+  transaction: SqlExecutor,
+): Promise<void> => {
+  await copyAddedRows(transaction, 'posts', 'id');
+  await copyAddedRows(transaction, 'media_items', 'postId');
+  await transaction.run(
+    `DELETE FROM main.tombstones WHERE EXISTS (SELECT 1 FROM main.posts WHERE id = tombstones.postId)`,
+  );
+};
+
+export const updatePlannedEdits = async (
+  transaction: SqlExecutor,
+  {shouldReplaceSavedAt}: {shouldReplaceSavedAt: boolean},
+): Promise<void> => {
+  const savedAt = shouldReplaceSavedAt
+    ? `iif(action = 'replace', incoming.savedAt, local.savedAt)`
+    : 'local.savedAt';
+  const values = `(incoming.rating, incoming.note, incoming.updatedAt, ${savedAt})`;
+  await transaction.run(
+    `UPDATE main.posts AS local SET (rating, note, updatedAt, savedAt) = ${values}
+     FROM temp.restore_plan CROSS JOIN snapshot.posts AS incoming ON incoming.id = postId
+     WHERE local.id = postId AND ${buildActionCondition(['replace', 'adopt'])}
+       AND (local.rating, local.note, local.updatedAt, local.savedAt) <> ${values}`,
+  );
+};
+
+/** No file is removed, so the tombstones say that the files remain. */
+export const deletePlannedPosts = async (
+  transaction: SqlExecutor,
+  deletedAt: string,
+): Promise<void> => {
+  const posts = createPlannedPostSet(['remove']);
+  await transaction.run(
+    `UPDATE main.posts SET isMediaKept = 1 WHERE id IN (${posts.sql})`,
+  );
+  await deletePostRows(transaction, posts, deletedAt);
+};

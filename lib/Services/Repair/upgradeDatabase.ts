@@ -1,0 +1,79 @@
+import {isCorruptionError} from '../../Database/Backups/sqliteErrors';
+import type {Database} from '../../Database/database';
+import {getSchemaVersion, migrateDatabase} from '../../Database/migrations';
+import {UserError} from '../../Helpers/userError';
+import type {BackupContext} from '../Backups/backupContext';
+import {
+  getSnapshotDirectory,
+  readLocalManifests,
+  writeLocalSnapshot,
+} from '../Backups/localSnapshots';
+import {verifyParts} from '../Backups/manifest';
+import {ignoreRefusal} from '../Backups/snapshotErrors';
+import {openOrRecoverDatabase, type OpenContext} from './recoverDatabase';
+import {writeMarker} from './recoveryMarkers';
+
+class MigrationFailure extends UserError {
+  constructor(cause: unknown) {
+    super(
+      "Nuthatch couldn't update your vault for this version. Your posts are safe, exactly as they were before the update. Try again, or install the next update.",
+      {cause},
+    );
+  }
+}
+
+/** The vault cannot change between two attempts, so a retry reuses the first attempt's snapshot. */
+const ensureMigrationSnapshot = async (
+  context: BackupContext,
+  schemaVersion: number,
+): Promise<void> => {
+  const [latest] = await readLocalManifests(context);
+  const isReusable =
+    latest?.kind === 'beforeMigration' &&
+    latest.schemaVersion === schemaVersion &&
+    (await verifyParts(
+      context.fileSystem,
+      getSnapshotDirectory(context, latest.id),
+      latest,
+    ).then(() => true, ignoreRefusal));
+  if (!isReusable) {
+    await writeLocalSnapshot(context, 'beforeMigration');
+  }
+};
+
+const upgradeDatabase = async (context: BackupContext): Promise<void> => {
+  const {database, migrations} = context;
+  const schemaVersion = await getSchemaVersion(database);
+  if (schemaVersion === 0) {
+    await migrateDatabase(database, migrations);
+  } else if (schemaVersion < migrations.length) {
+    await ensureMigrationSnapshot(context, schemaVersion);
+    await migrateDatabase(database, migrations).catch(error => {
+      throw new MigrationFailure(error);
+    });
+  }
+};
+
+/** The rollback normally leaves the snapshot's state. When the database is damaged instead, the snapshot replaces it. */
+const recoverAfterFailure = async (context: OpenContext): Promise<void> => {
+  await writeMarker(context.fileSystem, 'suspected-corruption');
+  const database = await openOrRecoverDatabase(context);
+  await database.close();
+};
+
+/** Opens the database and brings it to the current schema version, after taking a snapshot. */
+export const openCurrentDatabase = async (
+  context: OpenContext,
+): Promise<Database> => {
+  const database = await openOrRecoverDatabase(context);
+  try {
+    await upgradeDatabase({...context, database});
+    return database;
+  } catch (error) {
+    await database.close().catch(context.logError);
+    if (error instanceof MigrationFailure || isCorruptionError(error)) {
+      await recoverAfterFailure(context).catch(context.logError);
+    }
+    throw error;
+  }
+};
