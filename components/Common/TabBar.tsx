@@ -24,7 +24,8 @@ export const TabBar = ({
 }: BottomTabBarProps): ReactElement | null => {
   const styles = useStyles();
   const {tabBarStyle} = descriptors[state.routes[state.index].key].options;
-  if (StyleSheet.flatten(tabBarStyle)?.display === 'none') {
+  const style = StyleSheet.flatten(tabBarStyle);
+  if (style && 'display' in style && style.display === 'none') {
     return null;
   }
 

@@ -1,6 +1,7 @@
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {clearSheets, useSheetStore} from '../../lib/Stores/sheetStore';
+import {clearToasts} from '../../lib/Stores/toastStore';
 import {ToastStack} from '../Common/ToastStack';
 import {SheetFrame} from './SheetFrame';
 
@@ -15,7 +16,9 @@ interface OverlayHostProps {
 export const OverlayHost = ({children}: OverlayHostProps): ReactElement => {
   const sheets = useSheetStore(state => state.sheets);
   const topSheet = sheets.filter(sheet => !sheet.isClosing).pop();
+  // The stores outlive this host, which a crash screen replaces.
   useEffect(() => clearSheets, []);
+  useEffect(() => clearToasts, []);
   return (
     <View style={styles.fill}>
       <View

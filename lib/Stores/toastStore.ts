@@ -38,3 +38,5 @@ export const dismissToast = (id: number): void =>
   useToastStore.setState(({toasts}) => ({
     toasts: toasts.filter(toast => toast.id !== id),
   }));
+
+export const clearToasts = (): void => useToastStore.setState({toasts: []});

@@ -12,6 +12,10 @@ import {useStore} from 'zustand';
 import {getUserMessage} from '../../../lib/Helpers/userError';
 import {updateSettings} from '../../../lib/Services/settings';
 import {showToast} from '../../../lib/Stores/toastStore';
+import {
+  useXConnection,
+  X_CONNECTION_LABELS,
+} from '../../../lib/Stores/useXConnection';
 import {useVault} from '../../../lib/Stores/vaultContext';
 import type {Settings} from '../../../types/settings';
 import {Row} from '../../Common/Row';
@@ -33,6 +37,7 @@ const APPEARANCE_OPTIONS = [
 export const SettingsScreen = (): ReactElement => {
   const vault = useVault();
   const navigation = useNavigation();
+  const xConnection = useXConnection();
   const settings = useStore(vault.settings);
   // Not `useAction`: a change made while the previous one is being stored must not be dropped.
   const applyChanges = (changes: Partial<Settings>): Promise<void> =>
@@ -93,7 +98,7 @@ export const SettingsScreen = (): ReactElement => {
         <Row
           icon={faUser}
           title="Connect X"
-          subtitle={settings.xConnected ? 'Connected' : 'Not connected'}
+          subtitle={X_CONNECTION_LABELS[xConnection]}
           onPress={() => navigation.navigate('ConnectX')}
         />
         <Row
