@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {createThemedStyles} from '../../lib/Stores/useTheme';
+import {createThemedStyles, useTheme} from '../../lib/Stores/useTheme';
 import {ANIMATION_DURATION_MS, RADII} from '../../styles/metrics';
 import {Row, type RowProps} from './Row';
 
@@ -24,6 +24,7 @@ export const SwitchRow = ({
   ...rowProps
 }: SwitchRowProps): ReactElement => {
   const styles = useStyles();
+  const {isDark} = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
@@ -42,7 +43,12 @@ export const SwitchRow = ({
       trailing={
         <View style={[styles.track, value && styles.trackOn]}>
           <Animated.View
-            style={[styles.thumb, value && styles.thumbOn, thumbStyle]}
+            style={[
+              styles.thumb,
+              isDark && styles.darkThumb,
+              value && styles.thumbOn,
+              thumbStyle,
+            ]}
           />
         </View>
       }
@@ -64,5 +70,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.round,
     backgroundColor: colors.onScrim,
   },
+  darkThumb: {backgroundColor: colors.textMuted},
   thumbOn: {backgroundColor: colors.onAccent},
 }));

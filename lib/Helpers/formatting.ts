@@ -59,14 +59,17 @@ export const formatDateTime = (date: DateValue): string =>
 export const formatShortDate = (date: DateValue, nowMs: number): string =>
   isSameYear(date, nowMs) ? format(date, 'MMM d') : formatDate(date);
 
-/** `now`, `5m`, `2h`; the short date after one day, or for a date in the future. */
+/** `now`, `5m`, `2h`, `Dec 2` within the past year, otherwise `Sep 2023`. A future date shows as a date. */
 export const formatRelativeDate = (date: DateValue, nowMs: number): string => {
   const elapsedMs = nowMs - new Date(date).getTime();
   if (Math.abs(elapsedMs) < MINUTE_MS) {
     return 'now';
   }
-  if (elapsedMs < 0 || elapsedMs >= DAY_MS) {
+  if (elapsedMs < 0) {
     return formatShortDate(date, nowMs);
+  }
+  if (elapsedMs >= DAY_MS) {
+    return format(date, elapsedMs < 360 * DAY_MS ? 'MMM d' : 'MMM yyyy');
   }
   return elapsedMs < HOUR_MS
     ? `${Math.floor(elapsedMs / MINUTE_MS)}m`

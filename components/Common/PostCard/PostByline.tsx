@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   // A right-to-left name must not reorder the handle that follows it.
   author: {flexShrink: 1, writingDirection: 'ltr', textAlign: 'left'},
   name: {fontSize: 14, lineHeight: 18},
-  date: {maxWidth: '50%'},
+  date: {flexShrink: 0, maxWidth: '50%'},
 });

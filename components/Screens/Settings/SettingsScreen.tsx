@@ -70,7 +70,7 @@ export const SettingsScreen = (): ReactElement => {
         <SwitchRow
           icon={faClipboard}
           title="Clipboard detection"
-          subtitle="Offers a copied link on Add"
+          subtitle="Offers copied links"
           value={settings.clipboardDetect}
           onValueChange={clipboardDetect => applyChanges({clipboardDetect})}
         />
@@ -84,7 +84,7 @@ export const SettingsScreen = (): ReactElement => {
         <SwitchRow
           icon={faWifi}
           title="Wi-Fi-only downloads"
-          subtitle="Downloads wait for Wi-Fi"
+          subtitle="Saves mobile data"
           value={settings.wifiOnly}
           onValueChange={wifiOnly => applyChanges({wifiOnly})}
         />

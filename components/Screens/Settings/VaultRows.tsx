@@ -28,7 +28,7 @@ export const VaultRows = (): ReactElement => {
       <Row
         icon={faWrench}
         title="Repair My Vault"
-        subtitle="Find lost posts and reconnect media"
+        subtitle="Find lost posts and media"
         onPress={() => navigation.navigate('Repair')}
       />
       <Row
@@ -40,13 +40,13 @@ export const VaultRows = (): ReactElement => {
       <Row
         icon={faFileImport}
         title="Import"
-        subtitle="Links, likes, bookmarks or an exported vault"
+        subtitle="Links, likes or bookmarks"
         onPress={() => navigation.navigate('Import')}
       />
       <Row
         icon={faFileExport}
         title="Export vault"
-        subtitle="Posts and media, to a folder you pick"
+        subtitle="Posts and media to a folder"
         onPress={() => navigation.navigate('VaultExport')}
       />
     </RowGroup>

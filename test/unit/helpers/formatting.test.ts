@@ -57,7 +57,8 @@ test.each([
   ['2027-01-10T11:55:00', '5m'],
   ['2027-01-10T09:30:00', '2h'],
   ['2027-01-08T12:00:00', 'Jan 8'],
-  ['2026-12-02T12:00:00', 'Dec 2, 2026'],
+  ['2026-12-02T12:00:00', 'Dec 2'],
+  ['2023-09-08T12:00:00', 'Sep 2023'],
   ['2027-01-12T12:00:00', 'Jan 12'],
 ])('formatRelativeDate formats %s as %s', (date, expected) => {
   expect(formatRelativeDate(parseLocalTime(date), NOW_MS)).toBe(expected);
