@@ -12,11 +12,9 @@
     <div id="app"></div>
     <div id="system"></div>
     <script type="module">
-      // `?dev=true` loads the development bundle, which logs React's warnings.
-      const isDevelopment =
-        new URLSearchParams(location.search).get('dev') === 'true';
       const script = document.createElement('script');
-      script.src = `/dev/preview/index.bundle?platform=web&minify=false&dev=${isDevelopment}`;
+      script.src =
+        '/dev/preview/index.bundle?platform=web&minify=false&dev=false';
       script.onerror = async () => {
         const {message} = await (await fetch(script.src)).json();
         document.body.innerHTML = '<pre></pre>';
