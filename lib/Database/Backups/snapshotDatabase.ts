@@ -37,6 +37,9 @@ export const prepareTablesForLoad = async (
   }
 };
 
+const buildTimestampCheck = (column: string): string =>
+  `(${column} GLOB '????-??-??T*Z' AND unixepoch(${column}) IS NOT NULL)`;
+
 const buildTextMembersCheck = (column: string, members: string[]): string =>
   `(${column} IS NULL OR (${members
     .map(member => `json_type(${column}, '$.${member}') IS 'text'`)
@@ -49,8 +52,8 @@ export const hasInvalidPosts = async (
   const rows = await executor.query(
     `SELECT 1 FROM posts WHERE NOT (
        deleted = 0 AND length(id) <= 20 AND url GLOB 'https://x.com/*'
-       AND unixepoch(savedAt) IS NOT NULL AND unixepoch(updatedAt) IS NOT NULL
-       AND (postedAt IS NULL OR unixepoch(postedAt) IS NOT NULL)
+       AND ${buildTimestampCheck('savedAt')} AND ${buildTimestampCheck('updatedAt')}
+       AND (postedAt IS NULL OR ${buildTimestampCheck('postedAt')})
        AND ${buildTextMembersCheck('quotedPost', ['id', 'authorHandle', 'authorName', 'text'])}
        AND ${buildTextMembersCheck('article', ['title', 'previewText'])})
      LIMIT 1`,

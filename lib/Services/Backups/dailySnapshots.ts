@@ -1,4 +1,4 @@
-import isEqual from 'fast-deep-equal';
+import type {SnapshotManifest} from '../../../types/snapshot';
 import {isVaultEmpty} from '../../Database/Backups/snapshotParts';
 import {getLocalDay} from '../../Helpers/localDays';
 import {getUserMessage} from '../../Helpers/userError';
@@ -12,6 +12,7 @@ import {
   removeLocalSnapshot,
   writeLocalSnapshot,
 } from './localSnapshots';
+import {listParts} from './manifest';
 import {pruneLocalSnapshots} from './retention';
 
 /** After the launch or the return to the foreground, so that the first screen is not delayed. */
@@ -21,12 +22,20 @@ const CHECK_INTERVAL_MS = 60 * 60_000;
 const LAST_DAY_KEY = 'lastDailySnapshotDay';
 const FAILURE_NOTICE_ID = 'daily-snapshot-failure';
 
+const joinChecksums = (manifest: SnapshotManifest): string =>
+  listParts(manifest)
+    .map(part => part.sha256)
+    .join();
+
 /** Equal checksums prove that nothing changed, whichever code wrote to the database and whenever the app ended. */
 const writeSnapshotIfChanged = async (vault: Vault): Promise<void> => {
   const [previous] = await listLocalSnapshots(vault);
-  const {id, tables} = await writeLocalSnapshot(vault, 'daily');
-  if (previous?.isComplete && isEqual(previous.manifest.tables, tables)) {
-    await removeLocalSnapshot(vault, id);
+  const manifest = await writeLocalSnapshot(vault, 'daily');
+  if (
+    previous?.isComplete &&
+    joinChecksums(previous.manifest) === joinChecksums(manifest)
+  ) {
+    await removeLocalSnapshot(vault, manifest.id);
   } else {
     requestPostFileBackfill(vault);
   }
