@@ -4,7 +4,7 @@ import {faCircleInfo} from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../../lib/Stores/useTheme';
 import {RADII, SPACING} from '../../styles/metrics';
 import {TINTS, type Tint} from '../../styles/tones';
@@ -43,6 +43,8 @@ export const Banner = ({
 }: BannerProps): ReactElement => {
   const {colors} = useTheme();
   const {background, tone} = TINTS[tint];
+  const minTextWidth =
+    (messageLineCount ? 100 : 200) * useWindowDimensions().fontScale;
   const actionColor =
     colors[tint === 'info' || tint === 'neutral' ? 'accent' : tint];
   return (
@@ -57,7 +59,7 @@ export const Banner = ({
         <Icon icon={icon} tone={tone} />
       </View>
       <View style={styles.content}>
-        <View style={[styles.texts, !messageLineCount && styles.wideTexts]}>
+        <View style={[styles.texts, {flexBasis: minTextWidth}]}>
           {!!title && (
             <AppText weight="semibold" tone={tone}>
               {title}
@@ -119,12 +121,12 @@ const styles = StyleSheet.create({
   texts: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 100,
+
     minHeight: 44,
     justifyContent: 'center',
     paddingVertical: 2,
   },
-  wideTexts: {flexBasis: 200},
+
   actionTarget: {maxWidth: '100%'},
   action: {
     minHeight: 36,

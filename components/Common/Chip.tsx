@@ -71,6 +71,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 34,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.chip,
     borderWidth: 1,

@@ -64,9 +64,11 @@ const useStyles = createThemedStyles(colors => ({
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    columnGap: 6,
     padding: SPACING.xs,
     borderRadius: RADII.chip,
   },

@@ -39,6 +39,16 @@ test('a match in the note replaces the excerpt and is highlighted', async () => 
   expect(screen.getByTestId('search-match')).toHaveTextContent('Café');
 });
 
+test('an article shows its title and preview instead of its URL', async () => {
+  await renderCard(SAMPLE_POSTS.textOnly, {
+    text: 'https://x.com/i/article/1',
+    article: {title: 'Dark skies', previewText: 'Where to go.'},
+  });
+
+  expect(screen.getByText('Dark skies')).toBeOnTheScreen();
+  expect(screen.getByText('Where to go.')).toBeOnTheScreen();
+});
+
 test('right-to-left text is aligned to the right', async () => {
   await renderCard(SAMPLE_POSTS.textOnly, {text: 'مرحبا'});
 

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createSnapshot} from '../../lib/Services/Backups/createSnapshot';
 import {loadSettings} from '../../lib/Services/settings';
 import {version} from '../../package.json';
 import {renderApp} from './support/renderApp';
@@ -54,6 +55,14 @@ test('a setting that cannot be stored reverts with a message', async () => {
     await screen.findByText(/Couldn't save this setting/),
   ).toBeOnTheScreen();
   expect(screen.getByRole('switch', {name: /Auto-archive/})).toBeChecked();
+});
+
+test('the Backups row shows the last snapshot', async () => {
+  await renderApp({prepareVault: vault => createSnapshot(vault)});
+
+  await pressControl('tab', 'Settings');
+
+  expect(await screen.findByText(/^Last snapshot: Today, /)).toBeOnTheScreen();
 });
 
 test('About shows the version and the icon license', async () => {

@@ -1,53 +1,61 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../AppText';
 
+/** In points at a font scale of 1. In a narrower window the date would displace the handle. */
+const MIN_WINDOW_WIDTH_FOR_DATE = 350;
+
 interface PostBylineProps {
-  /** The avatar, or the selection mark in its place. */
+  /** The avatar, or the selection mark that replaces it. */
   leading: ReactNode;
   name: ReactNode;
   handle: ReactNode;
   dateText: string | null;
 }
 
-/** The handle is truncated first, then the name; the date always shows. */
 export const PostByline = ({
   leading,
   name,
   handle,
   dateText,
-}: PostBylineProps): ReactElement => (
-  <View style={styles.byline}>
-    {leading}
-    <View style={styles.texts}>
-      <AppText
-        variant="secondary"
-        tone="muted"
-        numberOfLines={1}
-        style={styles.author}>
-        <AppText weight="semibold" style={styles.name}>
+}: PostBylineProps): ReactElement => {
+  const {width, fontScale} = useWindowDimensions();
+  const hasDate =
+    dateText !== null && width / fontScale >= MIN_WINDOW_WIDTH_FOR_DATE;
+  return (
+    <View style={styles.byline}>
+      {leading}
+      <View style={styles.texts}>
+        <AppText
+          variant="secondary"
+          weight="semibold"
+          numberOfLines={1}
+          style={[styles.name, hasDate && styles.nameBesideDate]}>
           {name}
-        </AppText>{' '}
-        {handle}
-      </AppText>
-      {dateText && (
+        </AppText>
         <AppText
           variant="secondary"
           tone="muted"
           numberOfLines={1}
-          style={styles.date}>
-          {`· ${dateText}`}
+          style={styles.handle}>
+          {handle}
         </AppText>
-      )}
+        {hasDate && (
+          <AppText
+            variant="secondary"
+            tone="muted"
+            style={styles.date}>{`· ${dateText}`}</AppText>
+        )}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   byline: {flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 22},
-  texts: {flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: 3},
-  // A right-to-left name must not reorder the handle that follows it.
-  author: {flexShrink: 1, writingDirection: 'ltr', textAlign: 'left'},
-  name: {fontSize: 14, lineHeight: 18},
-  date: {flexShrink: 0, maxWidth: '50%'},
+  texts: {flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: 4},
+  name: {flexShrink: 0, maxWidth: '62%', fontSize: 14},
+  nameBesideDate: {maxWidth: '48%'},
+  handle: {flexShrink: 1},
+  date: {flexShrink: 0},
 });

@@ -11,6 +11,16 @@ const SOURCE_LABELS = {
   altText: 'Image description',
 };
 
+/** The title has its own line, and the text of an article's post is often only the article's URL. */
+const omitArticleHeading = (post: Post): Post =>
+  post.article
+    ? {
+        ...post,
+        text: post.text.replace(/^https:\S+$/, ''),
+        article: {...post.article, title: ''},
+      }
+    : post;
+
 interface PostExcerptProps {
   post: Post;
   highlightTerms: readonly string[];
@@ -20,21 +30,33 @@ interface PostExcerptProps {
 export const PostExcerpt = ({
   post,
   highlightTerms,
-}: PostExcerptProps): ReactElement | null => {
-  const {source, text} = getPostExcerpt(post, highlightTerms);
-  if (text === '') {
-    return null;
-  }
+}: PostExcerptProps): ReactElement => {
+  const {source, text} = getPostExcerpt(
+    omitArticleHeading(post),
+    highlightTerms,
+  );
   return (
     <>
+      {post.article && (
+        <AppText
+          weight="semibold"
+          numberOfLines={2}
+          direction={getTextDirection(post.article.title)}>
+          <HighlightedText text={post.article.title} terms={highlightTerms} />
+        </AppText>
+      )}
       {source !== 'text' && (
         <AppText variant="caption" weight="semibold" tone="muted">
           {SOURCE_LABELS[source]}
         </AppText>
       )}
-      <AppText numberOfLines={3} direction={getTextDirection(text)}>
-        <HighlightedText text={text} terms={highlightTerms} />
-      </AppText>
+      {text !== '' && (
+        <AppText
+          numberOfLines={post.article ? 2 : 3}
+          direction={getTextDirection(text)}>
+          <HighlightedText text={text} terms={highlightTerms} />
+        </AppText>
+      )}
     </>
   );
 };

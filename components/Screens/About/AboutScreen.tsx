@@ -4,8 +4,7 @@ import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import {faTowerBroadcast} from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
 import type {ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import {useAction} from '../../../lib/Stores/useAction';
-import {useVault} from '../../../lib/Stores/vaultContext';
+import {useOpenUrl} from '../../../lib/Stores/useOpenUrl';
 import {version} from '../../../package.json';
 import {SPACING} from '../../../styles/metrics';
 import {AppText} from '../../Common/AppText';
@@ -18,11 +17,7 @@ import {MIT_LICENSE_PACKAGES} from './credits';
 const ICON_LICENSE_URL = 'https://fontawesome.com/license/free';
 
 export const AboutScreen = (): ReactElement => {
-  const {links} = useVault();
-  const openIconLicense = useAction(
-    () => links.openUrl(ICON_LICENSE_URL),
-    "Couldn't open the browser.",
-  );
+  const openUrl = useOpenUrl();
   return (
     <Screen title="About">
       <View style={styles.identity}>
@@ -67,7 +62,7 @@ export const AboutScreen = (): ReactElement => {
         <Row
           title="Font Awesome Free"
           subtitle="Icons by Fonticons, Inc., under CC BY 4.0"
-          onPress={openIconLicense.run}
+          onPress={() => openUrl(ICON_LICENSE_URL)}
         />
         <Row title="SQLite" subtitle="Public domain" />
         <Row title="Notifee" subtitle="Apache License 2.0" />

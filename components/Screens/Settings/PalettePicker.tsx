@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../../lib/Stores/useTheme';
 import {useNativeViews} from '../../../lib/Stores/vaultContext';
-import {RADII, SPACING} from '../../../styles/metrics';
+import {COMPACT_FONT_SCALE, RADII, SPACING} from '../../../styles/metrics';
 import {PALETTES} from '../../../styles/palettes';
 import {PALETTE_IDS, type PaletteId} from '../../../types/settings';
 import {AppText} from '../../Common/AppText';
@@ -43,6 +43,7 @@ export const PalettePicker = ({
             </View>
             <AppText
               variant="tab"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               tone={isSelected ? 'default' : 'muted'}
               weight={isSelected ? 'bold' : 'medium'}>
               {name}

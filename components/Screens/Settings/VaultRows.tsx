@@ -1,4 +1,3 @@
-import {faClockRotateLeft} from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import {faFileExport} from '@fortawesome/free-solid-svg-icons/faFileExport';
 import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
 import {faHardDrive} from '@fortawesome/free-solid-svg-icons/faHardDrive';
@@ -8,6 +7,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Row} from '../../Common/Row';
 import {RowGroup} from '../../Common/RowGroup';
+import {BackupsRow} from './BackupsRow';
 
 export const VaultRows = (): ReactElement => {
   const navigation = useNavigation();
@@ -19,12 +19,7 @@ export const VaultRows = (): ReactElement => {
         subtitle="Media, snapshots and database"
         onPress={() => navigation.navigate('Storage')}
       />
-      <Row
-        icon={faClockRotateLeft}
-        title="Backups"
-        subtitle="Snapshots and cloud sync"
-        onPress={() => navigation.navigate('Backups')}
-      />
+      <BackupsRow />
       <Row
         icon={faWrench}
         title="Repair My Vault"
