@@ -91,6 +91,8 @@ export interface Post {
   isArchiveRequested: boolean;
   /** A fetch is queued or running. */
   isFetchQueued: boolean;
+  /** The user started that fetch for this post alone, so it does not wait behind an import. */
+  isFetchPrioritized: boolean;
   /** `wifi_only`: the queued downloads wait for Wi-Fi whatever the Wi-Fi-only setting says. */
   queuedDownloads: 'none' | 'any_network' | 'wifi_only';
   /** Own media first, then quoted media. */

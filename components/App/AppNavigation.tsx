@@ -5,7 +5,10 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
-import {subscribeToAppLinks} from '../../lib/Services/appLinks';
+import {
+  resolveAppLinks,
+  type PendingLinkStore,
+} from '../../lib/Services/appLinks';
 import {useTheme} from '../../lib/Stores/useTheme';
 import {useVault} from '../../lib/Stores/vaultContext';
 import type {RootStackParamList} from '../../types/navigation';
@@ -13,7 +16,13 @@ import {OverlayHost} from '../Modals/OverlayHost';
 import {openLinkTarget} from './linking';
 import {RootNavigator} from './RootNavigator';
 
-export const AppNavigation = (): ReactElement => {
+interface AppNavigationProps {
+  pendingLink: PendingLinkStore;
+}
+
+export const AppNavigation = ({
+  pendingLink,
+}: AppNavigationProps): ReactElement => {
   const vault = useVault();
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
@@ -36,11 +45,11 @@ export const AppNavigation = (): ReactElement => {
 
   useEffect(() => {
     if (isReady) {
-      return subscribeToAppLinks(vault, target =>
+      return resolveAppLinks(vault, pendingLink, target =>
         openLinkTarget(navigation, target),
       );
     }
-  }, [isReady, navigation, vault]);
+  }, [isReady, navigation, pendingLink, vault]);
 
   return (
     <NavigationContainer

@@ -1,4 +1,8 @@
-import type {ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
+import {
+  createPendingLinkStore,
+  receiveAppLinks,
+} from '../../lib/Services/appLinks';
 import type {Vault} from '../../lib/Services/Vault/vault';
 import {useVaultSession} from '../../lib/Stores/useVaultSession';
 import {VaultContext} from '../../lib/Stores/vaultContext';
@@ -24,6 +28,12 @@ export const VaultLoader = ({
   settings,
 }: VaultLoaderProps): ReactElement => {
   const {session, retry} = useVaultSession(dependencies, settings);
+  const [pendingLink] = useState(createPendingLinkStore);
+  useEffect(
+    () => receiveAppLinks(dependencies, pendingLink),
+    [dependencies, pendingLink],
+  );
+
   switch (session.status) {
     case 'opening':
       return <StartupScreen />;
@@ -36,7 +46,7 @@ export const VaultLoader = ({
             fallback={renderCrashScreen}
             onError={dependencies.logError}>
             <HiddenWebViewHost />
-            <AppNavigation />
+            <AppNavigation pendingLink={pendingLink} />
           </ErrorBoundary>
         </VaultContext>
       );

@@ -29,6 +29,8 @@ const CONNECTION_PRAGMAS = [
   // With NORMAL, a power loss can roll back a commit that the user was told about.
   'PRAGMA synchronous = FULL',
   'PRAGMA foreign_keys = ON',
+  // 16 MB. The default of 2 MB holds not even one list index of 100,000 posts.
+  'PRAGMA cache_size = -16000',
   'PRAGMA journal_size_limit = 16777216',
 ];
 

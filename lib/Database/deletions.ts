@@ -91,3 +91,15 @@ export const deletePostRows = async (
     posts.parameters,
   );
 };
+
+/** Whether the post was purged and its files were kept. */
+export const hasKeptMedia = async (
+  executor: SqlExecutor,
+  postId: string,
+): Promise<boolean> => {
+  const rows = await executor.query(
+    'SELECT 1 FROM tombstones WHERE postId = ? AND isMediaKept',
+    [postId],
+  );
+  return rows.length > 0;
+};

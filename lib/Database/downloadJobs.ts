@@ -55,45 +55,53 @@ export const enqueueDownloadJobs = async (
   );
 };
 
+export interface DownloadConditions {
+  isOnWifi: boolean;
+  maxPriority: JobPriority;
+}
+
 const RUNNABLE_JOB_SELECT = `
   SELECT job.id, job.kind, priority, attemptCount, mediaId, postId, media_items.kind AS mediaKind,
     CASE job.kind WHEN 'avatar' THEN job.avatarUrl WHEN 'thumbnail' THEN thumbnailUrl ELSE remoteUrl END AS url
   FROM download_jobs AS job
     LEFT JOIN media_items ON media_items.id = mediaId
     LEFT JOIN posts ON posts.id = postId
-  WHERE deleted IS NOT 1 AND (? OR NOT isWifiOnly)`;
+  WHERE deleted IS NOT 1 AND (? OR NOT isWifiOnly) AND priority <= ?`;
 
 /** Those of `jobIds` that still exist and may run. */
 export const selectRunnableJobIds = async (
   executor: SqlExecutor,
+  {isOnWifi, maxPriority}: DownloadConditions,
   jobIds: readonly number[],
-  isOnWifi: boolean,
 ): Promise<number[]> => {
   const jobs = await executor.query<DownloadJob>(
     `${RUNNABLE_JOB_SELECT} AND job.id IN (SELECT value FROM json_each(?))`,
-    [Number(isOnWifi), JSON.stringify(jobIds)],
+    [Number(isOnWifi), maxPriority, JSON.stringify(jobIds)],
   );
   return jobs.map(job => job.id);
 };
 
+interface NextJobsRequest {
+  nowMs: number;
+  excludedJobIds: readonly number[];
+  limit: number;
+}
+
 /** By priority; within one priority, thumbnails and avatars precede media. */
 export const selectNextDownloadJobs = (
   executor: SqlExecutor,
-  {
-    isOnWifi,
-    nowMs,
-    excludedJobIds,
-    limit,
-  }: {
-    isOnWifi: boolean;
-    nowMs: number;
-    excludedJobIds: readonly number[];
-    limit: number;
-  },
+  {isOnWifi, maxPriority}: DownloadConditions,
+  {nowMs, excludedJobIds, limit}: NextJobsRequest,
 ): Promise<DownloadJob[]> =>
   executor.query<DownloadJob>(
     `${RUNNABLE_JOB_SELECT} AND notBeforeMs <= ?
        AND job.id NOT IN (SELECT value FROM json_each(?))
      ORDER BY priority, job.kind = 'media', job.id LIMIT ?`,
-    [Number(isOnWifi), nowMs, JSON.stringify(excludedJobIds), limit],
+    [
+      Number(isOnWifi),
+      maxPriority,
+      nowMs,
+      JSON.stringify(excludedJobIds),
+      limit,
+    ],
   );

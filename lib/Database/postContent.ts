@@ -40,7 +40,8 @@ const UPSERT_MEDIA_SQL = `
     width = coalesce(nullif(excluded.width, 0), width),
     height = coalesce(nullif(excluded.height, 0), height),
     durationSec = coalesce(excluded.durationSec, durationSec),
-    altText = coalesce(nullif(excluded.altText, ''), altText)`;
+    altText = coalesce(nullif(excluded.altText, ''), altText)
+  WHERE postId = excluded.postId`;
 
 /**
  * Merges content into existing rows and never loses any: a lower level is ignored, an absent field
@@ -62,6 +63,7 @@ export interface StoredContent extends ContentRecord {
 export const selectStoredContents = async (
   executor: SqlExecutor,
   posts: PostSet,
+  schemaName: 'main' | 'snapshot' = 'main',
 ): Promise<StoredContent[]> => {
   const rows = await executor.query<{contentJson: string}>(
     `SELECT json_object(
@@ -73,8 +75,8 @@ export const selectStoredContents = async (
          SELECT json_group_array(json_object(
            ${buildJsonMembers(['id', 'kind', 'remoteUrl', 'thumbnailUrl', 'width', 'height', 'durationSec', 'altText'])},
            'isQuoted', ${buildJsonBoolean('isQuoted')}) ORDER BY isQuoted, sortIndex)
-         FROM media_items WHERE postId = posts.id))) AS contentJson
-     FROM posts WHERE id IN (${posts.sql})`,
+         FROM ${schemaName}.media_items WHERE postId = posts.id))) AS contentJson
+     FROM ${schemaName}.posts WHERE id IN (${posts.sql})`,
     posts.parameters,
   );
   return rows.map(row => JSON.parse(row.contentJson));

@@ -18,6 +18,7 @@ const POST_JSON = `json_object(
   'hasUnsupportedMedia', ${buildJsonBoolean('hasUnsupportedMedia')},
   'isArchiveRequested', ${buildJsonBoolean('isArchiveRequested')},
   'isFetchQueued', ${buildJsonBoolean(`EXISTS (SELECT 1 FROM fetch_jobs WHERE postId = posts.id AND priority < ${JobPriority.refetch})`)},
+  'isFetchPrioritized', ${buildJsonBoolean(`EXISTS (SELECT 1 FROM fetch_jobs WHERE postId = posts.id AND priority = ${JobPriority.user})`)},
   'queuedDownloads', (
     SELECT CASE min(isWifiOnly) WHEN 0 THEN 'any_network' WHEN 1 THEN 'wifi_only' ELSE 'none' END
     FROM media_items JOIN download_jobs ON mediaId = media_items.id AND download_jobs.kind = 'media'

@@ -1,3 +1,5 @@
+import {IMPORT_SCHEMA_STATEMENTS} from './importSchema';
+
 // Schema 1. A released schema never changes: add a migration to migrations.ts instead.
 
 const POSTS_TABLE = `
@@ -134,4 +136,5 @@ export const SCHEMA_STATEMENTS = [
   ...POST_STATEMENTS,
   ...ORGANIZING_STATEMENTS,
   ...JOB_STATEMENTS,
+  ...IMPORT_SCHEMA_STATEMENTS,
 ];

@@ -32,11 +32,11 @@ const ID_INTERRUPTION =
 /**
  * At most 20 digits (64 bits), captured without leading zeros so that a post has one id. A prefix
  * of an id names another post, so an id is rejected when it is shorter than current ids and ends
- * in an ellipsis, or when its digits continue after an interruption.
+ * in an ellipsis, when its digits continue after an interruption, or when a spreadsheet rounded it.
  */
 const STATUS_ID =
   '0{0,20}([1-9][0-9]{18,19}|[1-9][0-9]{0,17}(?!\\u2026|\\.\\.\\.))' +
-  `(?![A-Za-z_]|${ID_INTERRUPTION}{0,8}[0-9])`;
+  `(?![A-Za-z_]|${ID_INTERRUPTION}{0,8}[0-9]|[.,][0-9]{1,18}[Ee]\\+[0-9])`;
 
 /**
  * Matches a link to a post on X. Group 1 is the handle (unset for `/i/web/`), group 2 the status id.
@@ -49,6 +49,8 @@ const APP_LINK_PREFIX = 'nuthatch://post/';
 const APP_LINK_PATTERN = `${ignoreCase(APP_LINK_PREFIX)}${STATUS_ID}`;
 const APP_LINK_REGEXP = new RegExp(`^${APP_LINK_PATTERN}/?(?:[?#].*)?$`);
 const ANY_LINK_PATTERN = `${STATUS_LINK_PATTERN}|${APP_LINK_PATTERN}`;
+const FIRST_LINK_REGEXP = new RegExp(ANY_LINK_PATTERN);
+const ALL_LINKS_REGEXP = new RegExp(ANY_LINK_PATTERN, 'g');
 
 export const isStatusId = (text: string): boolean =>
   /^[1-9][0-9]{0,19}$/.test(text);
@@ -72,14 +74,14 @@ const convertMatchToLink = (match: RegExpMatchArray): StatusLink => {
 
 /** Returns the first X link or app link in `text`. */
 export const findStatusLink = (text: string): StatusLink | null => {
-  const match = new RegExp(ANY_LINK_PATTERN).exec(text);
+  const match = FIRST_LINK_REGEXP.exec(text);
   return match && convertMatchToLink(match);
 };
 
 /** Returns the first link to each post, in order. Every quantifier is bounded, so the time is linear. */
 export const findStatusLinks = (text: string): StatusLink[] => {
   const linksByStatusId = new Map<string, StatusLink>();
-  for (const match of text.matchAll(new RegExp(ANY_LINK_PATTERN, 'g'))) {
+  for (const match of text.matchAll(ALL_LINKS_REGEXP)) {
     const link = convertMatchToLink(match);
     if (!linksByStatusId.has(link.statusId)) {
       linksByStatusId.set(link.statusId, link);

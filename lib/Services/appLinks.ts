@@ -1,33 +1,52 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {ServiceDependencies} from '../../types/dependencies';
 import type {Unsubscribe} from '../../types/device';
 import {buildStatusUrl, parseAppLink} from '../Helpers/statusLinks';
 import {getPost} from './Posts/readPosts';
-import {memoizePerVault, type Vault} from './Vault/vault';
+import type {Vault} from './Vault/vault';
 
 export type LinkTarget = {postId: string} | {unsavedUrl: string};
 
-/** The launch link is opened once, not again when the navigator is mounted anew after an error. */
-const getLaunchLinkState = memoizePerVault(() => ({isHandled: false}));
+/** Holds the latest link until there is a navigator to open it, as during a migration. */
+export type PendingLinkStore = StoreApi<{statusId: string | null}>;
 
-/** Resolves the link that launched the app and each later one. A link never saves a post. */
-export const subscribeToAppLinks = (
-  vault: Vault,
-  onTarget: (target: LinkTarget) => void,
+export const createPendingLinkStore = (): PendingLinkStore =>
+  createStore<{statusId: string | null}>(() => ({statusId: null}));
+
+/** Stores the link that launched the app, and each later one. */
+export const receiveAppLinks = (
+  {links, logError}: ServiceDependencies,
+  store: PendingLinkStore,
 ): Unsubscribe => {
-  const resolveLink = async (url: string | null): Promise<void> => {
+  const receiveUrl = (url: string | null): void => {
     const statusId = url === null ? null : parseAppLink(url);
     if (statusId !== null) {
-      onTarget(
-        (await getPost(vault, statusId))
-          ? {postId: statusId}
-          : {unsavedUrl: buildStatusUrl(statusId)},
-      );
+      store.setState({statusId});
     }
   };
+  links.getInitialUrl().then(receiveUrl, logError);
+  return links.subscribe(receiveUrl);
+};
 
-  const launchLinkState = getLaunchLinkState(vault);
-  if (!launchLinkState.isHandled) {
-    launchLinkState.isHandled = true;
-    vault.links.getInitialUrl().then(resolveLink).catch(vault.logError);
-  }
-  return vault.links.subscribe(url => resolveLink(url).catch(vault.logError));
+/** Takes each pending link once and looks up its post. A link never saves a post. */
+export const resolveAppLinks = (
+  vault: Vault,
+  store: PendingLinkStore,
+  onTarget: (target: LinkTarget) => void,
+): Unsubscribe => {
+  const takePendingLink = (): void => {
+    const {statusId} = store.getState();
+    if (statusId !== null) {
+      store.setState({statusId: null});
+      getPost(vault, statusId)
+        .then(post =>
+          onTarget(
+            post ? {postId: statusId} : {unsavedUrl: buildStatusUrl(statusId)},
+          ),
+        )
+        .catch(vault.logError);
+    }
+  };
+  takePendingLink();
+  return store.subscribe(takePendingLink);
 };

@@ -3,8 +3,12 @@ import {useCallback, useEffect, useState} from 'react';
 import type {Vault, VaultChange} from '../Services/Vault/vault';
 import {useVault} from './vaultContext';
 
-/** After a load, further changes wait for this multiple of its duration, so slow queries stay rare. */
 const RELOAD_PAUSE_FACTOR = 4;
+const MAX_RELOAD_PAUSE_MS = 1000;
+
+/** The pause before a load is repeated is a multiple of its duration, so slow queries stay rare. */
+export const getReloadPauseMs = (startMs: number): number =>
+  Math.min(RELOAD_PAUSE_FACTOR * (Date.now() - startMs), MAX_RELOAD_PAUSE_MS);
 
 export interface VaultQuery<Data> {
   /** Undefined until the first load ends. It keeps the previous value while another `load` runs. */
@@ -51,10 +55,7 @@ export const useVaultQuery = <Data>(
       }
       isBusy = isStale && !isCancelled;
       if (isBusy) {
-        pauseTimer = setTimeout(
-          runLoad,
-          Math.min(RELOAD_PAUSE_FACTOR * (Date.now() - startMs), 1000),
-        );
+        pauseTimer = setTimeout(runLoad, getReloadPauseMs(startMs));
       }
     };
 

@@ -69,10 +69,12 @@ export type TestVault = Vault &
 /** Opens a vault with its background tasks running, as the app does. */
 export const launchTestVault = async (
   dependencies: NodeDependencies,
+  migrations?: Vault['migrations'],
 ): Promise<TestVault> => {
   const session = await startVaultSession(
     dependencies,
     await loadSettings(dependencies),
+    migrations,
   );
   let closing: Promise<void>;
   const closeSession = () => (closing ??= session.close());
@@ -83,7 +85,7 @@ export const launchTestVault = async (
     closeSession,
     relaunch: async () => {
       await closeSession();
-      return launchTestVault(dependencies);
+      return launchTestVault(dependencies, migrations);
     },
   });
 };

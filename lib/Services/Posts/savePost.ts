@@ -1,11 +1,15 @@
 import {JobPriority} from '../../../types/jobs';
-import {unmarkPostsDeleted} from '../../Database/deletions';
+import {hasKeptMedia, unmarkPostsDeleted} from '../../Database/deletions';
+import {enqueueDownloadJobs} from '../../Database/downloadJobs';
 import {enqueueFetchJobs} from '../../Database/fetchJobs';
 import {insertPosts, setArchiveRequested} from '../../Database/postWrites';
 import {findStatusLink, MAX_LINK_TEXT_LENGTH} from '../../Helpers/statusLinks';
 import {UserError} from '../../Helpers/userError';
+import {restoreKeptFiles} from '../Repair/restoreKeptFiles';
 import {updatePosts} from '../Vault/updatePosts';
 import {getCurrentTimestamp, type Vault} from '../Vault/vault';
+
+const USER_JOB_OPTIONS = {priority: JobPriority.user, isWifiOnly: false};
 
 export interface SaveResult {
   postId: string;
@@ -32,6 +36,7 @@ export const savePost = async (
     throw new UserError('Not a post link');
   }
   return updatePosts(vault, [link.statusId], async (transaction, posts) => {
+    const wasMediaKept = await hasKeptMedia(transaction, link.statusId);
     const insertedIds = await insertPosts(
       transaction,
       [link],
@@ -43,11 +48,13 @@ export const savePost = async (
     } else {
       await unmarkPostsDeleted(transaction, posts);
     }
-    // For an imported post that still awaits its fetch, this moves the job to the front.
-    await enqueueFetchJobs(transaction, posts, {
-      priority: JobPriority.user,
-      isWifiOnly: false,
-    });
+    if (wasMediaKept) {
+      // X may no longer have the post, so its kept files come first.
+      await restoreKeptFiles(vault, transaction, [link.statusId]);
+    }
+    // For an imported post that still waits in a queue, this moves its jobs to the front.
+    await enqueueFetchJobs(transaction, posts, USER_JOB_OPTIONS);
+    await enqueueDownloadJobs(transaction, posts, USER_JOB_OPTIONS);
     return {postId: link.statusId, isNew};
   });
 };

@@ -158,16 +158,22 @@ const transferJobFile = async (
     }
   };
   onProgress(0);
-  await recordMediaStatus(vault, job, {status: 'downloading'});
   const mediaType =
     job.kind === 'media' && job.mediaKind !== 'image' ? 'video' : 'image';
-  return transferFile(vault, {
-    url: job.url,
-    temporaryPath,
-    mediaType,
-    signal,
-    onProgress,
-  });
+  const [result] = await Promise.all([
+    transferFile(vault, {
+      url: job.url,
+      temporaryPath,
+      mediaType,
+      signal,
+      onProgress,
+    }),
+    // This status is for display only, so the transfer does not wait for its commit.
+    recordMediaStatus(vault, job, {status: 'downloading'}).catch(
+      vault.logError,
+    ),
+  ]);
+  return result;
 };
 
 /** Resolves with the error code, or null when the file is stored. */

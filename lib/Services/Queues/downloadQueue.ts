@@ -12,6 +12,7 @@ import type {Vault} from '../Vault/vault';
 import {startWorker, type BackgroundTask} from '../Vault/worker';
 import {runDownloadJob} from './downloadJob';
 import {setStorageLow} from './downloadStatus';
+import {getMaxUnpausedPriority} from './pause';
 
 const MAX_CONCURRENT_DOWNLOADS = 2;
 
@@ -89,10 +90,11 @@ export const startDownloadQueue = (vault: Vault): BackgroundTask => {
       return null;
     }
 
+    const conditions = {isOnWifi, maxPriority: getMaxUnpausedPriority(vault)};
     const activeJobIds = [...downloadsByJobId.keys()];
     if (activeJobIds.length > 0) {
       abortDownloadsExcept(
-        await selectRunnableJobIds(vault.database, activeJobIds, isOnWifi),
+        await selectRunnableJobIds(vault.database, conditions, activeJobIds),
       );
     }
     const limit = MAX_CONCURRENT_DOWNLOADS - activeJobIds.length;
@@ -101,8 +103,7 @@ export const startDownloadQueue = (vault: Vault): BackgroundTask => {
     }
 
     const nowMs = vault.clock.now();
-    const jobs = await selectNextDownloadJobs(vault.database, {
-      isOnWifi,
+    const jobs = await selectNextDownloadJobs(vault.database, conditions, {
       nowMs,
       excludedJobIds: activeJobIds,
       limit,

@@ -12,6 +12,7 @@ import {isOnline, type Vault} from '../Vault/vault';
 import {startWorker, type BackgroundTask} from '../Vault/worker';
 import {getSignedInAccess} from '../XSession/xSession';
 import {recordFetchResult} from './fetchJob';
+import {getMaxUnpausedPriority} from './pause';
 
 /** The least time between paced fetches. It doubles with each consecutive `network` outcome. */
 export const FETCH_INTERVAL_MS = 1000;
@@ -70,15 +71,6 @@ export const startFetchQueue = (vault: Vault): BackgroundTask => {
     }, intervalMs);
   };
 
-  const getMaxPriority = (): JobPriority => {
-    if (cancelInterval) {
-      return JobPriority.user;
-    }
-    return vault.settings.getState().isBulkFetchPaused
-      ? JobPriority.selection
-      : JobPriority.refetch;
-  };
-
   const runStep = async (): Promise<number | null> => {
     if (!isOnline(vault)) {
       await markPendingPostsOffline(vault);
@@ -92,7 +84,7 @@ export const startFetchQueue = (vault: Vault): BackgroundTask => {
     const nowMs = vault.clock.now();
     const job = await selectNextFetchJob(
       vault.database,
-      getMaxPriority(),
+      cancelInterval ? JobPriority.user : getMaxUnpausedPriority(vault),
       nowMs,
     );
     if (!job) {

@@ -1,6 +1,9 @@
+import {startCloudSync} from '../Backups/cloudSync';
+import {startDailySnapshots} from '../Backups/dailySnapshots';
 import {startPurging} from '../Posts/deletePosts';
 import {startDownloadQueue} from '../Queues/downloadQueue';
 import {startFetchQueue} from '../Queues/fetchQueue';
+import {startPostFileBackfill} from '../Repair/postFileBackfill';
 import {startSearchIndexing} from '../Search/searchIndexing';
 import {startShareQueue} from '../shareQueue';
 import type {Vault} from './vault';
@@ -12,6 +15,9 @@ const TASK_STARTERS: ((vault: Vault) => BackgroundTask)[] = [
   startFetchQueue,
   startDownloadQueue,
   startSearchIndexing,
+  startDailySnapshots,
+  startCloudSync,
+  startPostFileBackfill,
 ];
 
 /** Starts everything that runs for as long as the vault is open. */

@@ -3,6 +3,7 @@ import type {ServiceDependencies} from '../../../types/dependencies';
 import type {NetworkType} from '../../../types/device';
 import type {Settings} from '../../../types/settings';
 import type {Database} from '../../Database/database';
+import type {Migration} from '../../Database/migrations';
 import type {Emitter} from '../../Helpers/emitter';
 import type {VaultDirectories} from './vaultFiles';
 
@@ -15,6 +16,8 @@ export interface VaultChange {
 export interface Vault extends ServiceDependencies {
   database: Database;
   directories: VaultDirectories;
+  /** Also applied to an older snapshot before it is restored. */
+  migrations: readonly Migration[];
   settings: StoreApi<Settings>;
   network: StoreApi<{networkType: NetworkType}>;
   /** Emits after each commit. Screens reload and the queues look for jobs. */

@@ -13,8 +13,9 @@ export interface VaultSession {
 export const startVaultSession = async (
   dependencies: ServiceDependencies,
   settings: Vault['settings'],
+  migrations?: Vault['migrations'],
 ): Promise<VaultSession> => {
-  const vault = await openVault(dependencies, settings);
+  const vault = await openVault(dependencies, settings, migrations);
   const tasks = startBackgroundTasks(vault);
   return {
     vault,

@@ -143,3 +143,17 @@ test('a purge that the end of the app prevented runs at the next launch', async 
   expect(await listRowIds(relaunched)).toEqual([]);
   expect(await countFiles(relaunched)).toMatchObject({media: 0});
 });
+
+test('saving a link again reconnects its kept media without the network', async () => {
+  const vault = await createTestVault({postIds: [videoId]});
+  await deletePosts(vault, [videoId], {shouldKeepMedia: true});
+  await advanceTime(vault, 5000);
+  vault.networkMonitor.setNetworkType('none');
+
+  await savePost(vault, valleyVideo.url);
+
+  expect(await getPost(vault, videoId)).toMatchObject({
+    state: 'archived',
+    text: valleyVideo.post.text,
+  });
+});

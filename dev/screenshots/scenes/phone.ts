@@ -1,0 +1,60 @@
+import {getButton, getCards} from '../../automation/postLists';
+import {openConnectX, signInToX} from '../../automation/signIn';
+import {SAMPLE_POSTS} from '../../samples/samplePosts';
+import {expect, scene} from '../scene';
+
+const {loopGif, needsSignIn, needsWebView, oneFailingFile, valleyVideo} =
+  SAMPLE_POSTS;
+
+scene('connect X', async ({app, page, capture}) => {
+  await app.loadPosts([needsSignIn, needsWebView]);
+  await openConnectX(app);
+  await capture('connect-x');
+  await getButton(page, 'Sign in to X').click();
+  await expect(
+    page.frameLocator('iframe').getByLabel('Username'),
+  ).toBeVisible();
+  await capture('connect-x-sign-in');
+  await getButton(page, 'Cancel sign-in').click();
+  await signInToX(page);
+  await capture('connect-x-connected');
+  await getButton(page, 'Disconnect').click();
+  await capture('connect-x-disconnect');
+  await app.loadSettings({xConnected: false, isXSessionExpired: true});
+  await openConnectX(app);
+  await capture('connect-x-expired');
+  await app.setNetworkType('none');
+  await getButton(page, 'Sign in to X').click();
+  await expect(page.getByText("Couldn't load X")).toBeVisible();
+  await capture('connect-x-offline');
+});
+
+scene('media export', async ({app, page, capture}) => {
+  await app.loadPosts([oneFailingFile, loopGif]);
+  await getCards(page, loopGif.post.authorName).click();
+  await getButton(page, 'Export').click();
+  await capture('export');
+  await app.evaluate(({standIns}) => {
+    standIns.photoLibrary.isPermissionGranted = false;
+  });
+  await page.getByRole('button', {name: 'Save to Photos'}).click();
+  await capture('export-permission-denied');
+  await app.injectFault({method: 'fileSystem.readBase64', behavior: 'hang'});
+  await page.getByRole('button', {name: 'Save to Files'}).click();
+  await capture('export-converting-gif');
+  await app.close();
+  await app.openLink(`nuthatch://post/${oneFailingFile.statusId}`);
+  await getButton(page, 'Export').click();
+  await app.setFreeBytes(1000);
+  await page.getByRole('button', {name: 'Save to Files'}).click();
+  await capture('export-failed');
+});
+
+scene('shared post', async ({app, page, capture}) => {
+  await app.close();
+  await app.receiveShare(valleyVideo.url);
+  await getButton(page, 'Done').click();
+  await app.launch();
+  await app.waitForPostState(valleyVideo.statusId, 'archived');
+  await capture('vault-shared-post-notice');
+});
