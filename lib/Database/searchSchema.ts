@@ -15,13 +15,24 @@ export const SORT_KEYS = {
   posts_by_rating: `rating || savedAt || ${TIE_BREAKER}`,
 };
 
-// The trailing columns let a filter run without reading the wide posts rows.
-const LIST_INDEX_STATEMENTS = Object.entries(SORT_KEYS).map(
-  ([indexName, sortKey]) =>
-    `CREATE INDEX ${indexName} ON posts (${sortKey}, rating, state, mediaKindMask, id) WHERE deleted = 0`,
-);
+/** The trailing columns let a filter run without reading the wide rows of posts. */
+const buildListIndex = (
+  name: keyof typeof SORT_KEYS,
+  otherDateColumns: string,
+): string =>
+  `CREATE INDEX ${name} ON posts
+     (${SORT_KEYS[name]}, rating, state, mediaKindMask, contentLevel, id, ${otherDateColumns})
+   WHERE deleted = 0`;
 
-// Tables named search_* are derived from posts and media_items, and snapshots omit them.
+const LIST_INDEX_STATEMENTS = [
+  buildListIndex('posts_by_saved_at', 'postedAt'),
+  buildListIndex('posts_by_posted_at_descending', 'savedAt'),
+  buildListIndex('posts_by_posted_at_ascending', 'savedAt'),
+  buildListIndex('posts_by_rating', 'savedAt, postedAt'),
+  'CREATE INDEX media_items_with_thumbnail ON media_items (postId, sortIndex) WHERE thumbnailPath IS NOT NULL',
+];
+
+// Tables named search_* are derived from the others, and snapshots omit them.
 const SEARCH_TABLE_STATEMENTS = [
   // Posts whose document is absent, outdated or orphaned.
   'CREATE TABLE search_stale (postRowId INTEGER PRIMARY KEY) STRICT',
@@ -32,7 +43,7 @@ const SEARCH_TABLE_STATEMENTS = [
   // Documents whose trigrams are absent, outdated or orphaned.
   'CREATE TABLE search_unindexed (postRowId INTEGER PRIMARY KEY) STRICT',
   `CREATE VIRTUAL TABLE search_trigrams USING fts5 (
-    document, tokenize = 'trigram case_sensitive 1', detail = none, content = '', contentless_delete = 1
+    document, tokenize = 'trigram case_sensitive 1', content = '', contentless_delete = 1
   )`,
   'CREATE VIRTUAL TABLE search_trigram_instances USING fts5vocab (search_trigrams, instance)',
 ];
@@ -91,6 +102,26 @@ const TRIGGER_STATEMENTS = [
     'search_media_deleted',
     `DELETE ON media_items WHEN old.altText <> ''`,
     'SELECT rowId FROM posts WHERE id = old.postId',
+  ),
+  buildStaleTrigger(
+    'search_tag_attached',
+    'INSERT ON post_tags',
+    'SELECT rowId FROM posts WHERE id = new.postId',
+  ),
+  buildStaleTrigger(
+    'search_tag_replaced',
+    'UPDATE ON post_tags',
+    'SELECT rowId FROM posts WHERE id IN (old.postId, new.postId)',
+  ),
+  buildStaleTrigger(
+    'search_tag_detached',
+    'DELETE ON post_tags',
+    'SELECT rowId FROM posts WHERE id = old.postId',
+  ),
+  buildStaleTrigger(
+    'search_tag_renamed',
+    'UPDATE OF name ON tags WHEN old.name <> new.name',
+    'SELECT rowId FROM posts WHERE id IN (SELECT postId FROM post_tags WHERE tagId = new.id)',
   ),
 ];
 

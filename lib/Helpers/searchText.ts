@@ -1,7 +1,7 @@
 import {foldText} from './folding';
 import {findStatusLinks} from './statusLinks';
 
-/** In UTF-16 code units. It keeps a query within SQLite's limit on expression depth. */
+/** In UTF-16 code units. Further text is ignored, so that a huge paste stays a small query. */
 export const MAX_SEARCH_TEXT_LENGTH = 1000;
 
 /** All strings are folded. */

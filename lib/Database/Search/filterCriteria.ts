@@ -1,9 +1,15 @@
-import type {DateField, PostFilter} from '../../../types/postQuery';
-import {getDayInterval} from '../../Helpers/localDays';
 import {ContentLevel} from '../../../types/content';
+import type {DateRange, PostFilter, PostSort} from '../../../types/postQuery';
+import {getDayInterval} from '../../Helpers/localDays';
 import {MEDIA_KIND_BITS} from '../postStates';
-import {getDateOrder} from './sortOrders';
-import {buildValueList, joinWithOr, sql, type SqlFragment} from './sqlFragment';
+import {getSortOrder} from './sortOrders';
+import {
+  buildValueList,
+  createRawSql,
+  joinWithOr,
+  sql,
+  type SqlFragment,
+} from './sqlFragment';
 
 export interface Criterion {
   /** True for the rows of `posts` that match. */
@@ -25,29 +31,37 @@ const buildMediaTypeCriterion = (
 });
 
 /** The posts that have a row in `table` for which `rowCondition` holds. */
-export const buildRelationCriterion = (
+const buildRelationCriterion = (
   table: SqlFragment,
   rowCondition: SqlFragment,
-): Required<Criterion> => ({
+): Criterion => ({
   condition: sql`EXISTS (SELECT 1 FROM ${table} WHERE postId = posts.id AND ${rowCondition})`,
   candidates: sql`SELECT posts.rowId AS postRowId FROM ${table} CROSS JOIN posts ON posts.id = postId WHERE ${rowCondition}`,
 });
 
-/** `start` and `end` (exclusive) are SQL expressions for timestamps. */
-export const buildDateCriterion = (
-  field: DateField,
-  start: SqlFragment,
-  end: SqlFragment,
-): Required<Criterion> => {
-  const {indexedPosts, key} = getDateOrder(field);
-  const condition = sql`${key} >= ${start} AND ${key} < ${end}`;
+const buildDateCriterion = (
+  {field, firstDay, lastDay}: DateRange,
+  sort: PostSort,
+): Criterion => {
+  const {start, end} = getDayInterval(firstDay, lastDay);
+  const {indexedPosts, key} = getSortOrder({field, direction: sort.direction});
+  const isInRange = (value: SqlFragment): SqlFragment =>
+    sql`${value} >= ${start} AND ${value} < ${end}`;
+  if (sort.field === field) {
+    // The key starts with the date, so the scan of the list index seeks to the range.
+    return {condition: isInRange(key)};
+  }
   return {
-    condition,
-    candidates: sql`SELECT rowId AS postRowId FROM ${indexedPosts} WHERE deleted = 0 AND ${condition}`,
+    condition: isInRange(createRawSql(field)),
+    candidates: sql`SELECT rowId AS postRowId FROM ${indexedPosts} WHERE deleted = 0 AND ${isInRange(key)}`,
   };
 };
 
-export const buildFilterCriteria = (filter: PostFilter): Criterion[] => {
+/** The conditions suit the index of `sort`. */
+export const buildFilterCriteria = (
+  filter: PostFilter,
+  sort: PostSort,
+): Criterion[] => {
   const {mediaTypes, rating, tags, states, dateRange, collectionId} = filter;
   const criteria: Criterion[] = [];
   if (rating !== null) {
@@ -66,10 +80,7 @@ export const buildFilterCriteria = (filter: PostFilter): Criterion[] => {
     criteria.push(buildMediaTypeCriterion(mediaTypes));
   }
   if (dateRange) {
-    const {start, end} = getDayInterval(dateRange.firstDay, dateRange.lastDay);
-    criteria.push(
-      buildDateCriterion(dateRange.field, sql`${start}`, sql`${end}`),
-    );
+    criteria.push(buildDateCriterion(dateRange, sort));
   }
   if (filter.hasMissingMedia) {
     criteria.push(

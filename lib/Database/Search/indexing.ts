@@ -41,6 +41,7 @@ interface FieldsRow {
   url: string;
   textsJson: string;
   altTextsJson: string;
+  tagNamesJson: string;
 }
 
 const selectDocumentFields = (
@@ -51,7 +52,8 @@ const selectDocumentFields = (
     `SELECT rowId AS postRowId, authorHandle, url,
        json_array(text, authorName, note, article ->> 'title', article ->> 'previewText',
          quotedPost ->> 'text', quotedPost ->> 'authorName', '@' || nullif(quotedPost ->> 'authorHandle', '')) AS textsJson,
-       (SELECT json_group_array(altText) FROM media_items WHERE postId = posts.id) AS altTextsJson
+       (SELECT json_group_array(altText) FROM media_items WHERE postId = posts.id) AS altTextsJson,
+       (SELECT json_group_array(name) FROM post_tags JOIN tags ON tags.id = tagId WHERE postId = posts.id) AS tagNamesJson
      FROM posts WHERE rowId IN (${BATCH_SQL})`,
     [rowIdsJson],
   );
@@ -60,6 +62,7 @@ const convertRowToDocument = (row: FieldsRow): string => {
   const values: unknown[] = [
     ...JSON.parse(row.textsJson),
     ...JSON.parse(row.altTextsJson),
+    ...JSON.parse(row.tagNamesJson),
   ];
   const texts = values.filter(value => typeof value === 'string');
   return buildDocument({authorHandle: row.authorHandle, url: row.url, texts});

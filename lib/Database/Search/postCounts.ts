@@ -1,44 +1,76 @@
 import type {DateField} from '../../../types/postQuery';
 import type {TimeInterval} from '../../Helpers/localDays';
 import type {SqlExecutor} from '../database';
-import {buildDateCriterion} from './filterCriteria';
-import {buildMatchSource} from './postLists';
-import type {QueryPlan} from './queryPlan';
+import {buildSortedSelect} from './postLists';
+import {
+  buildIndexScan,
+  findCandidates,
+  getTextCondition,
+  MANY_CANDIDATE_COUNT,
+  type QueryPlan,
+} from './queryPlan';
 import {getDateOrder} from './sortOrders';
 import {createRawSql, queryFragment, sql} from './sqlFragment';
 
-/** `field` names the index to scan, which is best the one of the filter's date range. */
+const COUNT_BATCH_SIZE = 10_000;
+
+interface BatchCount {
+  postCount: number;
+  /** Null when the batch was empty. */
+  lastKey: string | null;
+}
+
+/** In batches, so that the page of the next keystroke does not wait for every document to be read. */
+const countByScanningDocuments = async (
+  executor: SqlExecutor,
+  plan: QueryPlan,
+): Promise<number> => {
+  const order = {...plan.order, isDescending: false};
+  let postCount = 0;
+  let afterKey: string | null = null;
+  do {
+    const batchSelect = buildSortedSelect(buildIndexScan(plan), order, {
+      afterKey,
+      limit: COUNT_BATCH_SIZE,
+    });
+    const [batch]: BatchCount[] = await queryFragment<BatchCount>(
+      executor,
+      sql`SELECT count(*) FILTER (WHERE ${getTextCondition(plan)}) AS postCount, max(sortKey) AS lastKey
+        FROM (${batchSelect}) AS posts`,
+    );
+    postCount += batch.postCount;
+    afterKey = batch.lastKey;
+  } while (afterKey !== null);
+  return postCount;
+};
+
 export const countMatches = async (
   executor: SqlExecutor,
   plan: QueryPlan,
-  field: DateField,
 ): Promise<number> => {
+  const candidates = await findCandidates(executor, plan, MANY_CANDIDATE_COUNT);
+  if (!candidates && plan.textCondition) {
+    return countByScanningDocuments(executor, plan);
+  }
   const [{postCount}] = await queryFragment<{postCount: number}>(
     executor,
-    sql`SELECT count(*) AS postCount FROM ${buildMatchSource(plan, getDateOrder(field))}`,
+    sql`SELECT count(*) AS postCount FROM ${candidates ?? buildIndexScan(plan)} AND ${getTextCondition(plan)}`,
   );
   return postCount;
 };
 
-/** The number of matches whose `field` lies in each of `intervals`. */
+/** The number of matches in each of `intervals`, for a plan that is sorted by a date. */
 export const countMatchesByInterval = async (
   executor: SqlExecutor,
   plan: QueryPlan,
-  field: DateField,
   intervals: readonly TimeInterval[],
 ): Promise<number[]> => {
-  const {condition} = buildDateCriterion(
-    field,
-    sql`interval.value ->> 'start'`,
-    sql`interval.value ->> 'end'`,
-  );
-  const source = buildMatchSource(
-    {...plan, hasFewCandidates: false},
-    getDateOrder(field),
-  );
+  const {key} = plan.order;
   const rows = await queryFragment<{postCount: number}>(
     executor,
-    sql`SELECT (SELECT count(*) FROM ${source} AND ${condition}) AS postCount
+    sql`SELECT (
+        SELECT count(*) FROM ${buildIndexScan(plan)} AND ${getTextCondition(plan)}
+          AND ${key} >= interval.value ->> 'start' AND ${key} < interval.value ->> 'end') AS postCount
       FROM json_each(${JSON.stringify(intervals)}) AS interval ORDER BY interval.key`,
   );
   return rows.map(row => row.postCount);

@@ -1,10 +1,17 @@
 import type {SqlExecutor} from '../database';
-import type {QueryPlan} from './queryPlan';
-import type {SortOrder} from './sortOrders';
+import {
+  buildIndexScan,
+  FEW_CANDIDATE_COUNT,
+  findCandidates,
+  getTextCondition,
+  MANY_CANDIDATE_COUNT,
+  type QueryPlan,
+} from './queryPlan';
+import {getDirection, type SortOrder} from './sortOrders';
 import {queryFragment, sql, type SqlFragment} from './sqlFragment';
 
-/** The number of posts whose documents are read in sort order before the candidates take over. */
-const MAX_SCANNED_POST_COUNT = 5000;
+/** The number of documents that are read in sort order before more candidates are tried. */
+const MAX_SCANNED_POST_COUNT = 4000;
 
 /** SQLite reads a negative LIMIT as none. */
 const NO_LIMIT = -1;
@@ -15,84 +22,75 @@ export interface SortedPost {
 }
 
 export interface ListRange {
-  order: SortOrder;
-  /** The list starts after this sort key. */
+  /** The range starts after this sort key. */
   afterKey: string | null;
   limit: number;
 }
 
-const buildSortedSelect = (
-  table: SqlFragment,
-  condition: SqlFragment,
-  {order, afterKey, limit}: ListRange,
+/** `rowId`, `id` and `sortKey` of a range of `source`, which is `table WHERE condition`. */
+export const buildSortedSelect = (
+  source: SqlFragment,
+  order: SortOrder,
+  {afterKey, limit}: ListRange,
 ): SqlFragment => {
-  const {key, isDescending} = order;
+  const comparison = order.isDescending ? sql`<` : sql`>`;
   const keysetCondition =
-    afterKey === null
-      ? sql`TRUE`
-      : sql`${key} ${isDescending ? sql`<` : sql`>`} ${afterKey}`;
-  return sql`SELECT rowId, id, ${key} AS sortKey FROM ${table}
-    WHERE ${keysetCondition} AND ${condition}
-    ORDER BY sortKey ${isDescending ? sql`DESC` : sql`ASC`} LIMIT ${limit}`;
+    afterKey === null ? sql`TRUE` : sql`${order.key} ${comparison} ${afterKey}`;
+  return sql`SELECT rowId, id, ${order.key} AS sortKey FROM ${source} AND ${keysetCondition}
+    ORDER BY sortKey ${getDirection(order)} LIMIT ${limit}`;
 };
 
 /** Up to `range.limit` matches, in order. */
 export const selectSortedPosts = async (
   executor: SqlExecutor,
-  {filterCondition, textCondition, candidates, hasFewCandidates}: QueryPlan,
+  plan: QueryPlan,
   range: ListRange,
 ): Promise<SortedPost[]> => {
-  const {indexedPosts, isDescending} = range.order;
-
   // The text is verified after sorting, so only the documents up to the end of the page are read.
-  const selectVerified = (sortedSelect: SqlFragment): Promise<SortedPost[]> =>
+  const selectFrom = (
+    source: SqlFragment,
+    maxPostCount: number,
+  ): Promise<SortedPost[]> =>
     queryFragment<SortedPost>(
       executor,
-      sql`SELECT id, sortKey FROM (${sortedSelect}) AS posts
-        WHERE ${textCondition ?? sql`TRUE`}
-        ORDER BY sortKey ${isDescending ? sql`DESC` : sql`ASC`} LIMIT ${range.limit}`,
+      sql`SELECT id, sortKey
+        FROM (${buildSortedSelect(source, plan.order, {...range, limit: maxPostCount})}) AS posts
+        WHERE ${getTextCondition(plan)}
+        ORDER BY sortKey ${getDirection(plan.order)} LIMIT ${range.limit}`,
     );
 
-  if (!hasFewCandidates) {
-    const limit = textCondition ? MAX_SCANNED_POST_COUNT : range.limit;
-    const posts = await selectVerified(
-      buildSortedSelect(indexedPosts, filterCondition, {...range, limit}),
-    );
-    if (!textCondition || posts.length === range.limit) {
-      return posts;
-    }
-  }
-  return selectVerified(
-    buildSortedSelect(
-      sql`posts NOT INDEXED`,
-      sql`rowId IN (${candidates}) AND ${filterCondition}`,
-      {...range, limit: NO_LIMIT},
-    ),
+  const indexScan = buildIndexScan(plan);
+  const fewCandidates = await findCandidates(
+    executor,
+    plan,
+    FEW_CANDIDATE_COUNT,
   );
-};
-
-/** The matches as a table and its condition, for use after FROM. */
-export const buildMatchSource = (
-  {filterCondition, textCondition, candidates, hasFewCandidates}: QueryPlan,
-  order: SortOrder,
-): SqlFragment => {
-  const table = hasFewCandidates
-    ? sql`posts NOT INDEXED WHERE rowId IN (${candidates}) AND`
-    : sql`${order.indexedPosts} WHERE`;
-  return sql`${table} ${filterCondition} AND ${textCondition ?? sql`TRUE`}`;
+  if (!plan.textCondition) {
+    return selectFrom(fewCandidates ?? indexScan, range.limit);
+  }
+  if (fewCandidates) {
+    return selectFrom(fewCandidates, NO_LIMIT);
+  }
+  // Common terms fill the page early, unless they seldom occur together.
+  const posts = await selectFrom(indexScan, MAX_SCANNED_POST_COUNT);
+  if (posts.length === range.limit) {
+    return posts;
+  }
+  const candidates = await findCandidates(executor, plan, MANY_CANDIDATE_COUNT);
+  return selectFrom(candidates ?? indexScan, NO_LIMIT);
 };
 
 export const selectAllPostIds = async (
   executor: SqlExecutor,
   plan: QueryPlan,
-  order: SortOrder,
 ): Promise<string[]> => {
+  const candidates = await findCandidates(executor, plan, MANY_CANDIDATE_COUNT);
   // One JSON value crosses the native boundary far faster than 100,000 rows.
   const [{idsJson}] = await queryFragment<{idsJson: string}>(
     executor,
     sql`SELECT json_group_array(id) AS idsJson FROM (
-      SELECT id FROM ${buildMatchSource(plan, order)}
-      ORDER BY ${order.key} ${order.isDescending ? sql`DESC` : sql`ASC`})`,
+      SELECT id FROM ${candidates ?? buildIndexScan(plan)} AND ${getTextCondition(plan)}
+      ORDER BY ${plan.order.key} ${getDirection(plan.order)})`,
   );
   return JSON.parse(idsJson);
 };

@@ -1,4 +1,4 @@
-import type {PostSort} from '../../../types/postQuery';
+import type {DateField, PostSort} from '../../../types/postQuery';
 import {SORT_KEYS} from '../searchSchema';
 import {createRawSql, type SqlFragment} from './sqlFragment';
 
@@ -30,5 +30,8 @@ export const getSortOrder = (sort: PostSort): SortOrder => {
 };
 
 /** A date's sort key starts with the date, so a range of dates is a range of this order. */
-export const getDateOrder = (field: PostSort['field']): SortOrder =>
+export const getDateOrder = (field: DateField): SortOrder =>
   getSortOrder({field, direction: 'ascending'});
+
+export const getDirection = (order: SortOrder): SqlFragment =>
+  createRawSql(order.isDescending ? 'DESC' : 'ASC');

@@ -20,7 +20,7 @@ import {
   updateTagName,
 } from '../../Database/tags';
 import {foldText} from '../../Helpers/folding';
-import {findHashtags} from '../../Helpers/hashtags';
+import {listHashtags} from '../../Helpers/textEntities';
 import {UserError} from '../../Helpers/userError';
 import {
   countCharacters,
@@ -71,7 +71,7 @@ export const suggestTags = async (
   typedText: string,
 ): Promise<string[]> => {
   const post = postIds.length === 1 ? await getPost(vault, postIds[0]) : null;
-  const hashtags = findHashtags(post?.text ?? '').filter(
+  const hashtags = listHashtags(post?.text ?? '').filter(
     hashtag => countCharacters(hashtag) <= MAX_TAG_NAME_LENGTH,
   );
   const tags = (await listTags(vault)).sort(

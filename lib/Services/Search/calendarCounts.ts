@@ -24,11 +24,11 @@ export const countPostsByDay = async (
   const plan = await planQuery(database, {
     ...query,
     filter: {...query.filter, dateRange: null},
+    sort: {field, direction: 'ascending'},
   });
   const postCounts = await countMatchesByInterval(
     database,
     plan,
-    field,
     days.map(day => getDayInterval(day, day)),
   );
   return Object.fromEntries(

@@ -1,4 +1,9 @@
-import type {PageCursor, PostIdPage, PostQuery} from '../../../types/postQuery';
+import type {
+  PageCursor,
+  PostIdPage,
+  PostQuery,
+  PostSort,
+} from '../../../types/postQuery';
 import {countMatches} from '../../Database/Search/postCounts';
 import {
   selectAllPostIds,
@@ -6,7 +11,6 @@ import {
   selectSortKey,
 } from '../../Database/Search/postLists';
 import {planQuery} from '../../Database/Search/queryPlan';
-import {getSortOrder} from '../../Database/Search/sortOrders';
 import type {Vault} from '../Vault/vault';
 
 export const listPostIds = async (
@@ -16,7 +20,6 @@ export const listPostIds = async (
 ): Promise<PostIdPage> => {
   const plan = await planQuery(database, query);
   const posts = await selectSortedPosts(database, plan, {
-    order: getSortOrder(query.sort),
     afterKey: cursor ? String(cursor[0]) : null,
     // The extra post shows whether another page follows.
     limit: limit + 1,
@@ -31,21 +34,17 @@ export const listAllPostIds = async (
   {database}: Vault,
   query: PostQuery,
 ): Promise<string[]> =>
-  selectAllPostIds(
-    database,
-    await planQuery(database, query),
-    getSortOrder(query.sort),
-  );
+  selectAllPostIds(database, await planQuery(database, query));
 
 export const countPosts = async (
   {database}: Vault,
   query: PostQuery,
-): Promise<number> =>
-  countMatches(
-    database,
-    await planQuery(database, query),
-    query.filter.dateRange?.field ?? 'savedAt',
-  );
+): Promise<number> => {
+  // Any order gives the same count. This one reads the fewest pages.
+  const field = query.filter.dateRange?.field ?? 'savedAt';
+  const sort: PostSort = {field, direction: 'ascending'};
+  return countMatches(database, await planQuery(database, {...query, sort}));
+};
 
 export interface AdjacentPostIds {
   previousPostId: string | null;
@@ -58,20 +57,20 @@ export const getAdjacentPostIds = async (
   query: PostQuery,
   postId: string,
 ): Promise<AdjacentPostIds> => {
-  const order = getSortOrder(query.sort);
+  const plan = await planQuery(database, query);
+  const {order} = plan;
   const afterKey = await selectSortKey(database, order, postId);
   if (afterKey === null) {
     return {previousPostId: null, nextPostId: null};
   }
-  const plan = await planQuery(database, query);
   const findNeighborId = async (
     isDescending: boolean,
   ): Promise<string | null> => {
-    const [post] = await selectSortedPosts(database, plan, {
-      order: {...order, isDescending},
-      afterKey,
-      limit: 1,
-    });
+    const [post] = await selectSortedPosts(
+      database,
+      {...plan, order: {...order, isDescending}},
+      {afterKey, limit: 1},
+    );
     return post?.id ?? null;
   };
   return {
