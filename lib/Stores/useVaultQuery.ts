@@ -79,3 +79,6 @@ export const useVaultQuery = <Data>(
   const reload = useCallback(() => setReloadCount(count => count + 1), []);
   return {data, hasFailed, reload};
 };
+
+/** A `shouldReload` for a query that runs once. */
+export const ignoreChanges = (): boolean => false;

@@ -13,7 +13,7 @@ import {loadXSession} from '../../../lib/Services/XSession/xSession';
 import type {Vault} from '../../../lib/Services/Vault/vault';
 import {useImportDraft} from '../../../lib/Stores/useImportDraft';
 import {useSetting} from '../../../lib/Stores/useSetting';
-import {useVaultQuery} from '../../../lib/Stores/useVaultQuery';
+import {ignoreChanges, useVaultQuery} from '../../../lib/Stores/useVaultQuery';
 import {useVault} from '../../../lib/Stores/vaultContext';
 import type {WebViewProps} from '../../../types/views';
 import {AppText} from '../../Common/AppText';
@@ -29,8 +29,6 @@ const TITLE = 'X bookmarks';
 
 const prepareWebView = async (vault: Vault): Promise<boolean> =>
   (await loadXSession(vault)) !== null;
-
-const ignoreChanges = (): boolean => false;
 
 export const BookmarkCaptureScreen = (): ReactElement => {
   const vault = useVault();

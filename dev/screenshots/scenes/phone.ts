@@ -58,3 +58,17 @@ scene('shared post', async ({app, page, capture}) => {
   await app.waitForPostState(valleyVideo.statusId, 'archived');
   await capture('vault-shared-post-notice');
 });
+
+scene('bookmark capture', async ({app, page, capture}) => {
+  await app.openTab('Add');
+  await page.getByRole('button', {name: 'Import many posts'}).click();
+  await page.getByRole('button', {name: 'X bookmarks'}).click();
+  await capture('bookmarks-not-connected');
+  await getButton(page, 'Connect X').click();
+  await signInToX(page);
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Continue with 6 posts')).toBeVisible();
+  await capture('bookmarks-collecting');
+  await getButton(page, 'Back').click();
+  await capture('bookmarks-leaving');
+});
