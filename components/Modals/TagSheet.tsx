@@ -1,5 +1,6 @@
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useCallback, useState, type ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {formatCount, formatNumber} from '../../lib/Helpers/formatting';
 import {getUserMessage} from '../../lib/Helpers/userError';
 import {MAX_TAG_NAME_LENGTH} from '../../lib/Helpers/userText';
@@ -14,6 +15,7 @@ import {useAction} from '../../lib/Stores/useAction';
 import {usePostSetQuery} from '../../lib/Stores/usePostSetQuery';
 import {useVaultQuery} from '../../lib/Stores/useVaultQuery';
 import {useVault} from '../../lib/Stores/vaultContext';
+import {SPACING, TOUCH_TARGET_SIZE} from '../../styles/metrics';
 import type {TagSummary} from '../../types/organizing';
 import {AppText} from '../Common/AppText';
 import {Banner} from '../Common/Banner';
@@ -44,7 +46,7 @@ const TagForm = ({onClose, postIds}: PostsFormProps): ReactElement => {
   const vault = useVault();
   const [typedName, setTypedName] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const {data: suggestions = []} = useVaultQuery(
+  const {data: suggestions} = useVaultQuery(
     useCallback(
       (openVault: Vault) => suggestTags(openVault, postIds, typedName),
       [postIds, typedName],
@@ -99,24 +101,31 @@ const TagForm = ({onClose, postIds}: PostsFormProps): ReactElement => {
           />
         }
       />
+      <SectionTitle>Suggestions</SectionTitle>
+      {/* One line of a constant height, so that the field does not move while typing. */}
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.suggestions}
+        contentContainerStyle={styles.suggestionRow}>
+        {suggestions?.length === 0 && (
+          <AppText tone="muted">
+            {typedName ? 'No matches' : 'Type a name to create a tag'}
+          </AppText>
+        )}
+        {suggestions?.map(name => (
+          <Chip
+            key={name}
+            label={name}
+            accessibilityLabel={`Add ${name}`}
+            icon={faPlus}
+            onPress={() => addTag.run(name)}
+          />
+        ))}
+      </ScrollView>
       <SectionTitle>{`On ${describePosts(postIds)}`}</SectionTitle>
       <AttachedTags postIds={postIds} />
-      {suggestions.length > 0 && (
-        <>
-          <SectionTitle>Suggestions</SectionTitle>
-          <ChipGroup>
-            {suggestions.map(name => (
-              <Chip
-                key={name}
-                label={name}
-                accessibilityLabel={`Add ${name}`}
-                icon={faPlus}
-                onPress={() => addTag.run(name)}
-              />
-            ))}
-          </ChipGroup>
-        </>
-      )}
     </SheetLayout>
   );
 };
@@ -150,7 +159,11 @@ const AttachedTags = ({
   }
   return (
     <ChipGroup>
-      {tags.length === 0 && <AppText tone="muted">No tags yet</AppText>}
+      {tags.length === 0 && (
+        <AppText tone="muted" style={styles.noTags}>
+          No tags yet
+        </AppText>
+      )}
       {tags.map(tag => (
         <Chip
           key={tag.id}
@@ -179,3 +192,14 @@ const AttachedTags = ({
     </ChipGroup>
   );
 };
+
+const styles = StyleSheet.create({
+  suggestions: {marginHorizontal: -SPACING.page},
+  suggestionRow: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: SPACING.page,
+  },
+  noTags: {paddingVertical: SPACING.md},
+});

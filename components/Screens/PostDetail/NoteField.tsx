@@ -69,7 +69,7 @@ export const NoteField = ({post, onReveal}: NoteFieldProps): ReactElement => {
 
 const styles = StyleSheet.create({
   note: {paddingHorizontal: 14, paddingVertical: SPACING.md},
-  input: {minHeight: 72, maxHeight: 132},
+  input: {minHeight: 96, maxHeight: 132},
   idleInput: {
     minHeight: 44,
     maxHeight: undefined,

@@ -32,28 +32,33 @@ interface PostContentProps {
 }
 
 /** A post whose content is stored. */
-export const PostContent = ({post}: PostContentProps): ReactElement => (
-  <>
-    <AuthorRow post={post} />
-    <PostText
-      text={post.isTextTruncated ? `${post.text}…` : post.text}
-      variant="post"
-    />
-    {post.isTextTruncated && <TruncationNotice post={post} />}
-    {post.article && <ArticleSummary article={post.article} />}
-    <MediaGallery
-      post={post}
-      items={post.media.filter(item => !item.isQuoted)}
-    />
-    {post.quotedPost && (
-      <QuotedPostCard post={post} quotedPost={post.quotedPost} />
-    )}
-    <PostStatusPanel post={post} />
-    <AppText variant="secondary" tone="muted">
-      {formatPostFacts(post)}
-    </AppText>
-  </>
-);
+export const PostContent = ({post}: PostContentProps): ReactElement => {
+  // A problem shows above the media. Progress shows below it, so that its end does not move a player.
+  const hasProblem = post.state === 'degraded' || post.state === 'failed';
+  return (
+    <>
+      <AuthorRow post={post} />
+      <PostText
+        text={post.isTextTruncated ? `${post.text}…` : post.text}
+        variant="post"
+      />
+      {post.isTextTruncated && <TruncationNotice post={post} />}
+      {hasProblem && <PostStatusPanel post={post} />}
+      {post.article && <ArticleSummary article={post.article} />}
+      <MediaGallery
+        post={post}
+        items={post.media.filter(item => !item.isQuoted)}
+      />
+      {post.quotedPost && (
+        <QuotedPostCard post={post} quotedPost={post.quotedPost} />
+      )}
+      {!hasProblem && <PostStatusPanel post={post} />}
+      <AppText variant="secondary" tone="muted">
+        {formatPostFacts(post)}
+      </AppText>
+    </>
+  );
+};
 
 interface ArticleSummaryProps {
   article: Article;
