@@ -6,20 +6,25 @@ import {getSearchTerms} from '../Helpers/searchText';
 import {countPosts, listPostIds} from '../Services/Search/searchPosts';
 import type {Vault} from '../Services/Vault/vault';
 import {createPostCache, type PostsById} from './postCache';
-
-export const PAGE_SIZE = 60;
+import {
+  appendPage,
+  PAGE_SIZE,
+  reloadPages,
+  translateIndex,
+  type LoadedPages,
+} from './postIdPages';
+import {getReloadPauseMs} from './useVaultQuery';
 
 /** After a new query, the count waits this long, so that it does not delay the next keystroke. */
 const COUNT_DELAY_MS = 200;
 
-export interface PostListState extends PostIdPage {
+export interface PostListState extends LoadedPages {
   /** The query that `postIds` answers; null until the first page is loaded. */
   query: PostQuery | null;
   highlightTerms: readonly string[];
   /** Current near the viewport. Elsewhere a post can be absent or out of date. */
   postsById: PostsById;
-  /** Null until it is counted. */
-  totalCount: number | null;
+
   /** No post matches even without the search and the filters. */
   isScopeEmpty: boolean;
   hasFailed: boolean;
@@ -79,19 +84,6 @@ export const createPostListStore = (
     postIds.length === 0 &&
     (await listPostIds(vault, scope, {limit: 1})).postIds.length === 0;
 
-  const appendPage = async (
-    query: PostQuery,
-    {postIds, nextCursor}: PostIdPage,
-    limit: number,
-  ): Promise<PostIdPage> => {
-    const page = await listPostIds(vault, query, {cursor: nextCursor, limit});
-    // A post whose sort key changed between the two reads can be in both.
-    return {
-      postIds: [...new Set([...postIds, ...page.postIds])],
-      nextCursor: page.nextCursor,
-    };
-  };
-
   /** Delays the count and the refresh. */
   const pause = (durationMs: number): void => {
     clearTimeout(pauseTimer ?? undefined);
@@ -140,7 +132,7 @@ export const createPostListStore = (
 
   const loadNextPage = async (query: PostQuery): Promise<void> => {
     const previous = store.getState();
-    const page = await appendPage(query, previous, PAGE_SIZE);
+    const page = await appendPage(vault, query, previous);
     const postsById = await cache.load(
       page.postIds.slice(previous.postIds.length),
     );
@@ -152,34 +144,24 @@ export const createPostListStore = (
     isStale = false;
     const startMs = Date.now();
     const previous = store.getState();
-    const anchorId =
-      firstVisibleIndex > 0 ? previous.postIds[firstVisibleIndex] : undefined;
-    const limit = Math.max(anchorId ? previous.postIds.length : 0, PAGE_SIZE);
-    let page = await listPostIds(vault, query, {limit});
-    const totalCount = page.nextCursor
-      ? await countPosts(vault, query)
-      : page.postIds.length;
-    const addedCount = totalCount - (previous.totalCount ?? totalCount);
-    if (anchorId && page.nextCursor && addedCount > 0) {
-      // Posts added above the viewport must not push the visible ones out of the loaded pages.
-      page = await appendPage(query, page, addedCount);
-    }
-    const anchorIndex = anchorId ? page.postIds.indexOf(anchorId) : -1;
-    const visibleIndex =
-      anchorIndex >= 0
-        ? anchorIndex
-        : Math.min(firstVisibleIndex, page.postIds.length);
-    const postsById = await loadPostsNear(page.postIds, visibleIndex);
+    const page = await reloadPages(
+      vault,
+      query,
+      firstVisibleIndex > 0 ? previous : null,
+    );
+    const getNextVisibleIndex = (): number =>
+      translateIndex(firstVisibleIndex, previous.postIds, page.postIds);
+    const postsById = await loadPostsNear(page.postIds, getNextVisibleIndex());
     const isScopeEmpty = await checkScopeEmpty(page);
-    firstVisibleIndex = visibleIndex;
+    // Computed again, because the user can scroll during the reads.
+    firstVisibleIndex = getNextVisibleIndex();
     store.setState({
+      ...page,
       postIds: reuseIfEqual(previous.postIds, page.postIds),
-      nextCursor: page.nextCursor,
       postsById,
-      totalCount,
       isScopeEmpty,
     });
-    pause(Math.min(4 * (Date.now() - startMs), 1000));
+    pause(getReloadPauseMs(startMs));
   };
 
   /** Starts the most urgent pending work; null when there is none. */

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
+import type {PostState} from '../../types/post';
 import type {PostQuery} from '../../types/postQuery';
 import {buildAuthorSearchText} from '../Helpers/searchText';
 import {getVaultQueryStore} from './postQueryStore';
@@ -9,6 +10,7 @@ interface VaultFilters {
   searchVault(searchText: string): void;
   filterByAuthor(authorHandle: string): void;
   filterByTag(tagId: string): void;
+  filterByStates(states: readonly PostState[]): void;
 }
 
 /** Each function replaces the Vault's search and filter, keeps its sort, and opens the Vault tab. */
@@ -25,6 +27,8 @@ export const useVaultFilters = (): VaultFilters => {
       searchVault: searchText => openVault({searchText, filter}),
       filterByAuthor: authorHandle =>
         openVault({searchText: buildAuthorSearchText(authorHandle), filter}),
+      filterByStates: states =>
+        openVault({searchText: '', filter: {...filter, states}}),
       filterByTag: tagId =>
         openVault({searchText: '', filter: {...filter, tags: [tagId]}}),
     };

@@ -25,11 +25,14 @@ export const MoreActionsSheet = ({
   const {queryStore, selectionStore, openSheet} = usePostListControls();
   const {collectionId} = queryStore.getInitialState().filter;
   const countText = formatCount(postIds.length, 'post');
-  const {run} = useAction(async (change: Promise<void>, message: string) => {
-    await change;
-    clearSelection(selectionStore);
-    showToast({message});
-  }, "Couldn't change these posts. Try again.");
+  const {run} = useAction(
+    async (applyChange: () => Promise<void>, message: string) => {
+      await applyChange();
+      clearSelection(selectionStore);
+      showToast({message});
+    },
+    "Couldn't change these posts. Try again.",
+  );
 
   const actions: SheetAction[] = [
     {
@@ -37,13 +40,14 @@ export const MoreActionsSheet = ({
       subtitle: 'Download the videos, GIFs and images',
       icon: faBoxArchive,
       onPress: () =>
-        run(archivePosts(vault, postIds), `Archiving ${countText}`),
+        run(() => archivePosts(vault, postIds), `Archiving ${countText}`),
     },
     {
       title: 'Retry',
       subtitle: 'Load what failed or is missing again',
       icon: faRotateRight,
-      onPress: () => run(retryPosts(vault, postIds), `Retrying ${countText}`),
+      onPress: () =>
+        run(() => retryPosts(vault, postIds), `Retrying ${countText}`),
     },
     {
       title: 'Export',
@@ -59,7 +63,7 @@ export const MoreActionsSheet = ({
       icon: faFolderMinus,
       onPress: () =>
         run(
-          removePostsFromCollection(vault, postIds, collectionId),
+          () => removePostsFromCollection(vault, postIds, collectionId),
           `Removed ${countText} from the collection`,
         ),
     });

@@ -18,6 +18,7 @@ import {useStore} from 'zustand';
 import {SPACING} from '../../../styles/metrics';
 import {GRID_PADDING, PostListCell, TILE_MARGIN} from './PostListCell';
 import {usePostListControls} from './postListContext';
+import {useIsLandscape} from './useIsLandscape';
 
 /**
  * FlashList keeps the first visible item in place when the data changes. At the top that item is
@@ -38,9 +39,9 @@ const setItemSpan: ListProps['overrideItemLayout'] = (
   layout,
   key,
   _index,
-  columnCount,
+  maxColumnCount,
 ) => {
-  layout.span = key === HEADER_KEY ? columnCount : 1;
+  layout.span = key === HEADER_KEY ? maxColumnCount : 1;
 };
 
 interface PostListProps {
@@ -59,6 +60,8 @@ export const PostList = ({
   const keys = useMemo(() => [HEADER_KEY, ...postIds], [postIds]);
   const listRef = useRef<FlashListRef<string>>(null);
   const [mountCount, setMountCount] = useState(0);
+  const gridColumnCount = useIsLandscape() ? 4 : 2;
+  const columnCount = isGrid ? gridColumnCount : 1;
   useScrollToTop(listRef);
 
   // A scroll command would race with FlashList's own correction of the offset for the new data.
@@ -100,7 +103,7 @@ export const PostList = ({
 
   return (
     <FlashList
-      key={`${isGrid}-${mountCount}`}
+      key={`${columnCount}-${mountCount}`}
       ref={listRef}
       testID="post-list"
       data={keys}
@@ -108,7 +111,7 @@ export const PostList = ({
       keyExtractor={getItemKey}
       getItemType={getItemType}
       masonry={isGrid}
-      numColumns={isGrid ? 2 : 1}
+      numColumns={columnCount}
       overrideItemLayout={isGrid ? setItemSpan : undefined}
       onEndReached={listStore.loadMore}
       onEndReachedThreshold={2}

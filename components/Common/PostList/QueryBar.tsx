@@ -17,6 +17,7 @@ import {IconButton} from '../IconButton';
 import {SearchField} from '../SearchField';
 import {FilterChips} from './FilterChips';
 import {usePostListControls} from './postListContext';
+import {useIsLandscape} from './useIsLandscape';
 
 /** The search field, the filters and the sort of a list. */
 export const QueryBar = (): ReactElement => {
@@ -27,11 +28,13 @@ export const QueryBar = (): ReactElement => {
   const closeSheet = (): void => setOpenSheet(null);
   const setFilter = (nextFilter: PostFilter): void =>
     queryStore.setState({filter: nextFilter});
+  const isLandscape = useIsLandscape();
   const filterCount = countActiveFilters(filter);
 
   return (
-    <>
-      <View style={styles.searchRow}>
+    <View style={isLandscape && styles.landscape}>
+      <View
+        style={[styles.searchRow, isLandscape && styles.landscapeSearchRow]}>
         <SearchField
           label="Search text, authors and tags"
           value={searchText}
@@ -75,7 +78,7 @@ export const QueryBar = (): ReactElement => {
         sort={sort}
         onChange={nextSort => queryStore.setState({sort: nextSort})}
       />
-    </>
+    </View>
   );
 };
 
@@ -86,6 +89,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.page,
   },
+  landscape: {flexDirection: 'row'},
+  landscapeSearchRow: {width: '45%', paddingRight: 0},
   searchField: {flex: 1},
   chips: {gap: SPACING.sm, paddingHorizontal: SPACING.page, paddingVertical: 6},
 });

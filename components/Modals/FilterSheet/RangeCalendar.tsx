@@ -8,7 +8,12 @@ import {countPostsByDay} from '../../../lib/Services/Search/calendarCounts';
 import type {Vault} from '../../../lib/Services/Vault/vault';
 import {createThemedStyles} from '../../../lib/Stores/useTheme';
 import {useVaultQuery} from '../../../lib/Stores/useVaultQuery';
-import {COMPACT_FONT_SCALE, RADII, SPACING} from '../../../styles/metrics';
+import {
+  COMPACT_FONT_SCALE,
+  RADII,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+} from '../../../styles/metrics';
 import type {DateField, DateRange, PostQuery} from '../../../types/postQuery';
 import {AppText} from '../../Common/AppText';
 import {Touchable} from '../../Common/Touchable';
@@ -148,8 +153,14 @@ const CalendarDay = ({
 };
 
 const useStyles = createThemedStyles(colors => ({
-  // Extends into the page margin, so that seven touch targets fit in 320 points.
-  calendar: {marginHorizontal: -10, paddingLeft: 0, paddingRight: 0},
+  // At 320 points, seven touch targets extend into the page margin.
+  calendar: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: WEEKDAY_INITIALS.length * TOUCH_TARGET_SIZE,
+    paddingLeft: 0,
+    paddingRight: 0,
+  },
   weekdays: {flexDirection: 'row', paddingBottom: SPACING.xs},
   weekday: {flex: 1},
   day: {alignSelf: 'stretch'},

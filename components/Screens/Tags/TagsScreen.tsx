@@ -46,7 +46,7 @@ export const TagsScreen = (): ReactElement => {
         <EmptyState
           icon={faTags}
           title="No tags yet"
-          message="Open a post and tap Add tag, or select several posts in the Vault and tag them at once."
+          message="Tag a post on its own screen, or select several in the Vault."
           action={{
             label: 'Go to Vault',
             onPress: () =>

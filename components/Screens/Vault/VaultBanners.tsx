@@ -8,6 +8,7 @@ import {
 } from '../../../lib/Services/notices';
 import {useAction} from '../../../lib/Stores/useAction';
 import {useVault} from '../../../lib/Stores/vaultContext';
+import {ImportBanner} from '../../Common/ImportBanner';
 import {ListBanner} from '../../Common/PostList/ListBanner';
 
 export const VaultBanners = (): ReactElement => {
@@ -17,6 +18,7 @@ export const VaultBanners = (): ReactElement => {
       {notices.map(notice => (
         <NoticeBanner key={notice.id} notice={notice} />
       ))}
+      <ImportBanner />
     </>
   );
 };

@@ -1,0 +1,61 @@
+import {getButton, getCards, getSearchField} from '../../automation/postLists';
+import {expect, scene} from '../scene';
+
+scene('collections', async ({app, page, capture}) => {
+  await getButton(page, 'Collections').click();
+  await expect(page.getByText('No collections yet')).toBeVisible();
+  await capture('collections-empty');
+
+  await app.loadSampleVault();
+  await getButton(page, 'Collections').click();
+  await getButton(page, 'New collection').click();
+  await page.getByRole('textbox', {name: 'Name'}).fill('favorites');
+  await getButton(page, 'Create').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('collections-duplicate-name');
+  await page
+    .getByRole('textbox', {name: 'Name'})
+    .fill('Long walks to take when the days are longer again');
+  await getButton(page, 'Create').click();
+  await expect(page.getByTestId('collection-card')).toHaveCount(4);
+  await capture('collections');
+
+  await getButton(page, 'Options for Trip ideas').click();
+  await capture('collections-menu');
+  await getButton(page, 'Delete collection').click();
+  await capture('collections-delete');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Trip ideas, 3 posts').click();
+  await expect(getCards(page)).toHaveCount(3);
+  await capture('collection-posts');
+  await getButton(page, 'Back').click();
+  await page.getByRole('button', {name: /^Long walks/}).click();
+  await expect(page.getByText('Nothing in this collection yet')).toBeVisible();
+  await capture('collection-posts-empty');
+});
+
+scene('tags', async ({app, page, capture}) => {
+  const openTags = async () => {
+    await app.openTab('Settings');
+    await page.getByRole('button', {name: /^Tags/}).click();
+  };
+  await openTags();
+  await expect(page.getByText('No tags yet')).toBeVisible();
+  await capture('tags-empty');
+
+  await app.loadSampleVault();
+  await openTags();
+  await expect(page.getByText('6 tags')).toBeVisible();
+  await capture('tags');
+  await getSearchField(page).fill('zeppelin');
+  await capture('tags-no-results');
+  await getButton(page, 'Clear the search').click();
+
+  await getButton(page, 'Options for drone').click();
+  await capture('tags-menu');
+  await getButton(page, 'Merge into another tag').click();
+  await capture('tags-merge');
+  await page.getByRole('button', {name: /^travel/}).click();
+  await capture('tags-merge-confirmation');
+});
