@@ -60,13 +60,14 @@ export interface DownloadConditions {
   maxPriority: JobPriority;
 }
 
-const RUNNABLE_JOB_SELECT = `
+/** `NOT isWifiOnly` is literal so that a partial index skips the jobs that wait for Wi-Fi. */
+const buildRunnableJobSelect = (isOnWifi: boolean): string => `
   SELECT job.id, job.kind, priority, attemptCount, mediaId, postId, media_items.kind AS mediaKind,
     CASE job.kind WHEN 'avatar' THEN job.avatarUrl WHEN 'thumbnail' THEN thumbnailUrl ELSE remoteUrl END AS url
   FROM download_jobs AS job
     LEFT JOIN media_items ON media_items.id = mediaId
     LEFT JOIN posts ON posts.id = postId
-  WHERE deleted IS NOT 1 AND (? OR NOT isWifiOnly) AND priority <= ?`;
+  WHERE deleted IS NOT 1 AND priority <= ? ${isOnWifi ? '' : 'AND NOT isWifiOnly'}`;
 
 /** Those of `jobIds` that still exist and may run. */
 export const selectRunnableJobIds = async (
@@ -75,8 +76,8 @@ export const selectRunnableJobIds = async (
   jobIds: readonly number[],
 ): Promise<number[]> => {
   const jobs = await executor.query<DownloadJob>(
-    `${RUNNABLE_JOB_SELECT} AND job.id IN (SELECT value FROM json_each(?))`,
-    [Number(isOnWifi), maxPriority, JSON.stringify(jobIds)],
+    `${buildRunnableJobSelect(isOnWifi)} AND job.id IN (SELECT value FROM json_each(?))`,
+    [maxPriority, JSON.stringify(jobIds)],
   );
   return jobs.map(job => job.id);
 };
@@ -94,14 +95,8 @@ export const selectNextDownloadJobs = (
   {nowMs, excludedJobIds, limit}: NextJobsRequest,
 ): Promise<DownloadJob[]> =>
   executor.query<DownloadJob>(
-    `${RUNNABLE_JOB_SELECT} AND notBeforeMs <= ?
+    `${buildRunnableJobSelect(isOnWifi)} AND notBeforeMs <= ?
        AND job.id NOT IN (SELECT value FROM json_each(?))
      ORDER BY priority, job.kind = 'media', job.id LIMIT ?`,
-    [
-      Number(isOnWifi),
-      maxPriority,
-      nowMs,
-      JSON.stringify(excludedJobIds),
-      limit,
-    ],
+    [maxPriority, nowMs, JSON.stringify(excludedJobIds), limit],
   );

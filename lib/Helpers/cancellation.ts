@@ -4,8 +4,8 @@ export class CancellationError extends Error {
 }
 
 /** React Native's AbortSignal has no `throwIfAborted`. */
-export const throwIfCancelled = (signal: AbortSignal): void => {
-  if (signal.aborted) {
+export const throwIfCancelled = (signal: AbortSignal | undefined): void => {
+  if (signal?.aborted) {
     throw new CancellationError('The operation was cancelled');
   }
 };

@@ -20,6 +20,22 @@ const ensureDirectory = async (path: string) => {
   return path;
 };
 
+/** Reuses one small buffer, so that hashing adds nothing to the memory that the benchmarks measure. */
+const hashFile = async (path: string) => {
+  const hash = createHash('sha256');
+  const buffer = Buffer.allocUnsafe(64 * 1024);
+  const file = await fs.open(path);
+  try {
+    let bytesRead;
+    while (({bytesRead} = await file.read(buffer)).bytesRead > 0) {
+      hash.update(buffer.subarray(0, bytesRead));
+    }
+  } finally {
+    await file.close();
+  }
+  return hash.digest('hex');
+};
+
 const downloadFile = async (
   loopbackUrl: string,
   {destinationPath, signal, onProgress}: DownloadRequest,
@@ -62,10 +78,7 @@ export const createNodeFileSystem = (
   writeText: (path, text) => fs.writeFile(path, text),
   readBase64: path => fs.readFile(path, 'base64'),
   appendBase64: (path, base64) => fs.appendFile(path, base64, 'base64'),
-  hashFile: async path =>
-    createHash('sha256')
-      .update(await fs.readFile(path))
-      .digest('hex'),
+  hashFile,
   moveFile: async (sourcePath, destinationPath) => {
     if (existsSync(destinationPath)) {
       throw new Error(`Destination exists: destinationPath=${destinationPath}`);

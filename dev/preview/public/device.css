@@ -176,3 +176,9 @@ body > div[style*='safe-area-inset-top'] {
   font-weight: 600;
   cursor: pointer;
 }
+
+/* A phone keeps the layout of a covered screen. With display: none, FlashList would measure every row as 0, mount them all and lose its scroll offset. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

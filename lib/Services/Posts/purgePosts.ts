@@ -76,9 +76,14 @@ export const purgeDeletedPosts = async (
     return postIds;
   };
 
-  let postIds = await vault.database.runTransaction(purgeBatch);
-  while (postIds.length > 0) {
-    vault.changes.emit({postIds});
-    postIds = await vault.database.runTransaction(purgeBatch);
+  const purgedIds: string[] = [];
+  let batchIds: string[];
+  do {
+    batchIds = await vault.database.runTransaction(purgeBatch);
+    purgedIds.push(...batchIds);
+  } while (batchIds.length > 0);
+  // One event, because the posts are hidden already and each event makes the queues look for jobs.
+  if (purgedIds.length > 0) {
+    vault.changes.emit({postIds: purgedIds});
   }
 };
