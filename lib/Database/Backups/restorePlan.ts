@@ -61,7 +61,7 @@ export const planMerge = async (transaction: SqlExecutor): Promise<void> => {
        WHEN incoming.updatedAt > local.updatedAt THEN 'replace'
        WHEN incoming.updatedAt = local.updatedAt THEN 'extend'
        ELSE 'keep' END
-     FROM ${INCOMING_POSTS} ORDER BY incoming.id`,
+     FROM ${INCOMING_POSTS}`,
   );
 };
 
@@ -85,7 +85,7 @@ export const planOverwrite = async (
        WHEN local.savedAt = incoming.savedAt OR NOT ${isNewer} THEN 'replace'
        WHEN local.updatedAt = '${NEVER_EDITED_AT}' THEN 'adopt'
        ELSE 'keep' END
-     FROM ${INCOMING_POSTS} ORDER BY incoming.id`,
+     FROM ${INCOMING_POSTS}`,
     parameters,
   );
   await transaction.run(

@@ -1,6 +1,7 @@
 import type {RestoreCounts} from '../../../types/snapshot';
 import type {SqlExecutor} from '../database';
 import {deletePostRows} from '../deletions';
+import type {PostSet} from '../postSet';
 import {
   buildGainingPostsSelect,
   buildStaleLinksClause,
@@ -16,16 +17,17 @@ const DEVICE_COLUMNS = {
   media_items: ['status', 'errorCode', 'bytes', 'localPath', 'thumbnailPath'],
 };
 
+/** The join order reads the wide rows in the order in which they are stored. */
 const PLANNED_PAIRS = `
-  temp.restore_plan
-  CROSS JOIN main.posts AS local ON local.id = postId
-  CROSS JOIN snapshot.posts AS incoming ON incoming.id = postId`;
+  snapshot.posts AS incoming
+  CROSS JOIN temp.restore_plan ON postId = incoming.id
+  CROSS JOIN main.posts AS local ON local.id = postId`;
 
 const FULLER_CONTENT_SELECT = `
   SELECT postId FROM ${PLANNED_PAIRS}
   WHERE ${buildActionCondition(['replace', 'adopt', 'extend', 'keep'])} AND (
     incoming.contentLevel > local.contentLevel OR (incoming.contentLevel = local.contentLevel AND (
-      length(incoming.text) > length(local.text)
+      octet_length(incoming.text) > octet_length(local.text)
       OR ${['postedAt', 'avatarUrl', 'quotedPost', 'article']
         .map(
           column =>
@@ -48,11 +50,12 @@ export const selectFullerPostIds = async (
 export const countPlannedChanges = async (
   executor: SqlExecutor,
   replacedLabels: readonly LabelSchema[],
+  fullerPosts: PostSet,
 ): Promise<RestoreCounts> => {
   const changeSelects = [
     `SELECT postId FROM ${PLANNED_PAIRS}
      WHERE ${buildActionCondition(['replace', 'adopt'])} AND (local.rating, local.note) <> (incoming.rating, incoming.note)`,
-    FULLER_CONTENT_SELECT,
+    fullerPosts.sql,
     ...LABEL_SCHEMAS.map(buildGainingPostsSelect),
     ...replacedLabels.map(
       schema => `SELECT postId ${buildStaleLinksClause(schema)}`,
@@ -66,6 +69,7 @@ export const countPlannedChanges = async (
        (SELECT count(*) FROM (${changeSelects.join(' UNION ')})) AS changedCount,
        (SELECT count(*) FROM (${createPlannedPostSet(['remove']).sql})) AS removedCount,
        (SELECT count(*) FROM main.posts WHERE deleted = 0) AS postCount`,
+    fullerPosts.parameters,
   );
   return {
     ...counts,
@@ -108,12 +112,16 @@ export const updatePlannedEdits = async (
   const savedAt = shouldReplaceSavedAt
     ? `iif(action = 'replace', incoming.savedAt, local.savedAt)`
     : 'local.savedAt';
-  const values = `(incoming.rating, incoming.note, incoming.updatedAt, ${savedAt})`;
   await transaction.run(
-    `UPDATE main.posts AS local SET (rating, note, updatedAt, savedAt) = ${values}
-     FROM temp.restore_plan CROSS JOIN snapshot.posts AS incoming ON incoming.id = postId
-     WHERE local.id = postId AND ${buildActionCondition(['replace', 'adopt'])}
-       AND (local.rating, local.note, local.updatedAt, local.savedAt) <> ${values}`,
+    `UPDATE main.posts SET (rating, note, updatedAt, savedAt) = (edit.rating, edit.note, edit.updatedAt, edit.savedAt)
+     FROM (
+       SELECT postId, incoming.rating, incoming.note, incoming.updatedAt, ${savedAt} AS savedAt
+       FROM ${PLANNED_PAIRS}
+       WHERE ${buildActionCondition(['replace', 'adopt'])}
+         AND (local.rating, local.note, local.updatedAt, local.savedAt)
+           <> (incoming.rating, incoming.note, incoming.updatedAt, ${savedAt})
+     ) AS edit
+     WHERE id = postId`,
   );
 };
 

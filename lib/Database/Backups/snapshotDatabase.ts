@@ -4,7 +4,8 @@ import {quoteIdentifier} from './tableSchemas';
 /** The name under which the temporary database is attached to the vault's connection. */
 export const SNAPSHOT_SCHEMA = 'snapshot';
 
-const CACHE_SIZE_KIB = 4096;
+/** For the temporary database and the temporary tables, to bound the memory of a restore. */
+const CACHE_SIZE_KIB = 6144;
 
 /** For a database that is discarded after any failure. */
 export const disableDurability = async (database: Database): Promise<void> => {
@@ -37,8 +38,9 @@ export const prepareTablesForLoad = async (
   }
 };
 
+/** `toISOString` writes a year beyond 9999 with a sign, and one such date must not make a snapshot unusable. */
 const buildTimestampCheck = (column: string): string =>
-  `(${column} GLOB '????-??-??T*Z' AND unixepoch(${column}) IS NOT NULL)`;
+  `((${column} GLOB '????-??-??T*Z' AND unixepoch(${column}) IS NOT NULL) OR ${column} GLOB '[+-]??????-??-??T*Z')`;
 
 const buildTextMembersCheck = (column: string, members: string[]): string =>
   `(${column} IS NULL OR (${members
@@ -66,9 +68,11 @@ export const attachSnapshotDatabase = async (
   attachPath: string,
 ): Promise<void> => {
   await database.run(`ATTACH DATABASE ? AS ${SNAPSHOT_SCHEMA}`, [attachPath]);
-  await database.query(
-    `PRAGMA ${SNAPSHOT_SCHEMA}.cache_size = -${CACHE_SIZE_KIB}`,
-  );
+  for (const schemaName of [SNAPSHOT_SCHEMA, 'temp']) {
+    await database.query(
+      `PRAGMA ${schemaName}.cache_size = -${CACHE_SIZE_KIB}`,
+    );
+  }
 };
 
 /** Resolves when nothing is attached. */

@@ -122,7 +122,10 @@ export const selectPartJson = async (
   return row.partJson;
 };
 
-/** Resolves with the number of inserted rows. A row of another length is not inserted. */
+/**
+ * Resolves with the number of inserted rows. A row of another length is not inserted. Without
+ * MATERIALIZED, SQLite would render and parse a row again for each of its columns.
+ */
 export const insertPartJson = (
   transaction: SqlExecutor,
   {name, columns}: Pick<TableSchema, 'name' | 'columns'>,
@@ -130,8 +133,9 @@ export const insertPartJson = (
 ): Promise<number> =>
   transaction.run(
     `INSERT INTO main.${quoteIdentifier(name)} (${buildColumnList(columns)})
-     SELECT ${columns.map((_, index) => `part.value ->> ${index}`).join(', ')}
-     FROM json_each(?) AS part WHERE json_array_length(part.value) = ${columns.length}`,
+     WITH part AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
+     SELECT ${columns.map((_, index) => `fields ->> '$[${index}]'`).join(', ')}
+     FROM part WHERE json_array_length(fields) = ${columns.length}`,
     [partJson],
   );
 

@@ -16,3 +16,8 @@ export const isDataError = (error: unknown): boolean =>
     error,
     /constraint failed|malformed JSON|JSON nested too deep|cannot store \w+ value|datatype mismatch/i,
   );
+
+/** Damage can also show as a value or a schema that the app never wrote. */
+export const isUnreadableTableError = (error: unknown): boolean =>
+  isCorruptionError(error) ||
+  hasMessage(error, /JSON cannot hold BLOB|too big|no such (table|column)/i);

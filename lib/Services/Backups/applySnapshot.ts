@@ -47,9 +47,11 @@ const CONTENT_BATCH_SIZE = 200;
 /** `repair` adds the posts that Repair found to be lost, and changes no other. */
 type PlanMode = RestoreMode | 'repair';
 
-export interface RestorePlan {
+interface RestorePlan {
   mode: PlanMode;
   counts: RestoreCounts;
+  /** The existing posts whose content the snapshot completes. */
+  fullerPostIds: string[];
   labels: {schema: LabelSchema; changes: LabelChanges}[];
   /** The kinds of label whose links the snapshot holds in full, so that it can drop local ones. */
   replacedLabels: LabelSchema[];
@@ -99,8 +101,13 @@ const createPlan = async (
   const replacedLabels = LABEL_SCHEMAS.filter(
     ({table}) => table === 'tags' || manifest.collectionId === null,
   );
-  const counts = await countPlannedChanges(transaction, replacedLabels);
-  return {mode, counts, labels, replacedLabels};
+  const fullerPostIds = await selectFullerPostIds(transaction);
+  const counts = await countPlannedChanges(
+    transaction,
+    replacedLabels,
+    createPostSet(fullerPostIds),
+  );
+  return {mode, counts, fullerPostIds, labels, replacedLabels};
 };
 
 /** Plans the restore of the attached snapshot and runs `work`, all in one transaction. */
@@ -118,8 +125,10 @@ export const runWithRestorePlan = <Result>(
     return result;
   });
 
-const mergeFullerContent = async (transaction: SqlExecutor): Promise<void> => {
-  const postIds = await selectFullerPostIds(transaction);
+const mergeFullerContent = async (
+  transaction: SqlExecutor,
+  postIds: readonly string[],
+): Promise<void> => {
   for (const batch of splitIntoBatches(postIds, CONTENT_BATCH_SIZE)) {
     await storeContentRecords(
       transaction,
@@ -132,18 +141,18 @@ const mergeFullerContent = async (transaction: SqlExecutor): Promise<void> => {
   }
 };
 
-/** Writes the rows. The caller then reconnects the files, which derives the posts' states. */
+/** Writes the rows. The caller then derives the posts' states. */
 export const applyRestorePlan = async (
   vault: Vault,
   transaction: SqlExecutor,
-  {mode, labels, replacedLabels}: RestorePlan,
+  {mode, fullerPostIds, labels, replacedLabels}: RestorePlan,
 ): Promise<void> => {
   await deletePlannedPosts(transaction, getCurrentTimestamp(vault));
   await insertPlannedPosts(transaction);
   await updatePlannedEdits(transaction, {
     shouldReplaceSavedAt: mode === 'overwrite',
   });
-  await mergeFullerContent(transaction);
+  await mergeFullerContent(transaction, fullerPostIds);
   for (const {schema, changes} of labels) {
     await applyLabelChanges(transaction, schema, changes);
     if (replacedLabels.includes(schema)) {

@@ -28,7 +28,7 @@ import {
   SnapshotRefusal,
 } from './snapshotErrors';
 
-const TEMPORARY_DATABASE_NAME = 'restore.sqlite';
+export const TEMPORARY_DATABASE_NAME = 'restore.sqlite';
 
 /** The rows and their indexes take about this multiple of the parts' size. */
 const DATABASE_SIZE_FACTOR = 2;
@@ -64,8 +64,9 @@ const insertParts = async (
   const parts = listParts(manifest);
   for (const table of manifest.tables) {
     for (const part of table.parts) {
-      const partJson = await fileSystem.readText(`${directory}/${part.name}`);
-      const rowCount = await insertPartJson(transaction, table, partJson);
+      const rowCount = await fileSystem
+        .readText(`${directory}/${part.name}`)
+        .then(partJson => insertPartJson(transaction, table, partJson));
       if (rowCount !== part.rowCount) {
         throw new SnapshotRefusal('altered');
       }

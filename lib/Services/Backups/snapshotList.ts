@@ -95,8 +95,12 @@ export const deleteSnapshot = (
 ): Promise<void> =>
   getCloudMutex(vault)
     .runExclusive(async () => {
+      const store = createCloudStore(vault);
       if (isInCloud) {
-        await createCloudStore(vault).remove(id);
+        await store.remove(id);
+      } else if (vault.settings.getState().cloudSync) {
+        // It can have been uploaded since it was listed. An unreachable cloud must not prevent the deletion.
+        await store.remove(id).catch(() => undefined);
       }
       await runBackupOperation(vault, () => removeLocalSnapshot(vault, id));
       getSnapshotChanges(vault).emit('local');

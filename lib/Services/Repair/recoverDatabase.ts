@@ -3,7 +3,10 @@ import {
   hasTables,
   passesIntegrityCheck,
 } from '../../Database/Backups/integrity';
-import {isCorruptionError} from '../../Database/Backups/sqliteErrors';
+import {
+  isCorruptionError,
+  isUnreadableTableError,
+} from '../../Database/Backups/sqliteErrors';
 import {openDatabase, type Database} from '../../Database/database';
 import {getSchemaVersion} from '../../Database/migrations';
 import {UserError} from '../../Helpers/userError';
@@ -35,7 +38,9 @@ const ignoreCorruption = (error: unknown): null => {
 
 /** When only an index is damaged the tables are still readable, and the rebuild then loses no edit. */
 const salvageTables = async (context: BackupContext): Promise<void> => {
-  await writeLocalSnapshot(context, 'beforeRebuild').catch(ignoreCorruption);
+  await writeLocalSnapshot(context, 'beforeRebuild').catch(error =>
+    isUnreadableTableError(error) ? null : ignoreRefusal(error),
+  );
 };
 
 const checkDatabase = async (context: BackupContext): Promise<boolean> => {
@@ -44,7 +49,8 @@ const checkDatabase = async (context: BackupContext): Promise<boolean> => {
   if (schemaVersion > migrations.length) {
     throw new UserError(NEWER_VERSION_MESSAGE);
   }
-  if ((await hasTables(database)) !== schemaVersion > 0) {
+  const isVersioned = schemaVersion > 0;
+  if ((await hasTables(database)) !== isVersioned) {
     return false;
   }
   if (!(await hasMarker(fileSystem, 'suspected-corruption'))) {

@@ -1,6 +1,8 @@
 import type {RepairSummary} from '../../../types/snapshot';
+import {createPlannedPostSet} from '../../Database/Backups/restorePlan';
 import {storeContentRecords} from '../../Database/postContent';
-import {ALL_POSTS} from '../../Database/postSet';
+import {ALL_POSTS, createPostSet} from '../../Database/postSet';
+import {refreshPostStates} from '../../Database/postStates';
 import {selectMissingMediaCount} from '../../Database/Repair/incompletePosts';
 import {
   createCandidateTable,
@@ -104,6 +106,7 @@ const restoreFromSnapshots = async (
           'repair',
           async (transaction, plan) => {
             await applyRestorePlan(vault, transaction, plan);
+            await refreshPostStates(transaction, createPlannedPostSet(['add']));
             return plan.counts.addedCount;
           },
         );
@@ -133,6 +136,10 @@ const restoreBatchFromFiles = async (
     await storeContentRecords(
       transaction,
       contents.filter(content => content !== null),
+    );
+    await refreshPostStates(
+      transaction,
+      createPostSet(rows.map(row => row.id)),
     );
     return restoredCount;
   });

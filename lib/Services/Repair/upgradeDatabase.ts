@@ -3,6 +3,7 @@ import type {Database} from '../../Database/database';
 import {getSchemaVersion, migrateDatabase} from '../../Database/migrations';
 import {UserError} from '../../Helpers/userError';
 import type {BackupContext} from '../Backups/backupContext';
+import {TEMPORARY_DATABASE_NAME} from '../Backups/loadSnapshot';
 import {
   getSnapshotDirectory,
   readLocalManifests,
@@ -65,6 +66,8 @@ const recoverAfterFailure = async (context: OpenContext): Promise<void> => {
 export const openCurrentDatabase = async (
   context: OpenContext,
 ): Promise<Database> => {
+  // Left behind when the app ended during a restore or a repair.
+  await context.databaseDriver.remove(TEMPORARY_DATABASE_NAME);
   const database = await openOrRecoverDatabase(context);
   try {
     await upgradeDatabase({...context, database});
