@@ -4,6 +4,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {z} from 'zod';
 import {decodePostReply} from '../../lib/Apis/replyDecoder';
 import type {FetchResult, SourceMedia} from '../../types/postSource';
+import {parseLocalFiles} from './parseLocalFiles';
 
 /** Stands in for a null `requestedStatusId`: such a reply is a refusal that names no post. */
 const ANY_STATUS_ID = '1';
@@ -51,20 +52,41 @@ const describeResult = (result: FetchResult): Record<string, unknown> => {
   };
 };
 
-const listMismatches = (directory: string, recording: Recording): string[] => {
-  const {file, requestedStatusId} = recording;
+/** For an import file, `expected` describes its first post and lists the ids of all its posts. */
+const readRecording = async (
+  directory: string,
+  {file, requestedStatusId}: Recording,
+): Promise<{result: FetchResult; statusIds?: string[]}> => {
+  const filePath = path.join(directory, file);
+  if (!file.startsWith('import/')) {
+    const text = readFileSync(filePath, 'utf8');
+    return {result: decodePostReply(text, requestedStatusId ?? ANY_STATUS_ID)};
+  }
+  const {posts} = await parseLocalFiles([filePath]);
+  const [{content}] = posts;
+  return {
+    result: content ? {outcome: 'post', ...content} : {outcome: 'unsupported'},
+    statusIds: posts.map(post => post.statusId),
+  };
+};
+
+const listMismatches = async (
+  directory: string,
+  recording: Recording,
+): Promise<string[]> => {
   const {textIncludes, isRepost, ...expected} = recording.expected;
   // `mediaSource` describes the recording and has no counterpart in a result.
   delete expected.mediaSource;
   if (isRepost) {
-    expected.statusId = requestedStatusId;
+    expected.statusId = recording.requestedStatusId;
   }
 
-  const result = decodePostReply(
-    readFileSync(path.join(directory, file), 'utf8'),
-    requestedStatusId ?? ANY_STATUS_ID,
-  );
-  const actual = describeResult(result);
+  const {result, statusIds} = await readRecording(directory, recording);
+  const actual: Record<string, unknown> = {
+    ...describeResult(result),
+    statusIds,
+    itemCount: statusIds?.length,
+  };
   const mismatches = Object.keys(expected)
     .filter(key => !isDeepStrictEqual(actual[key], expected[key]))
     .map(
@@ -80,26 +102,31 @@ const listMismatches = (directory: string, recording: Recording): string[] => {
   return mismatches;
 };
 
-const checkRecordings = (directory: string): boolean => {
-  const recordings = indexSchema
-    .parse(JSON.parse(readFileSync(path.join(directory, 'index.json'), 'utf8')))
-    .filter(({file}) => !file.startsWith('import/'));
+const checkRecordings = async (directory: string): Promise<boolean> => {
+  const recordings = indexSchema.parse(
+    JSON.parse(readFileSync(path.join(directory, 'index.json'), 'utf8')),
+  );
   let failedCount = 0;
   for (const recording of recordings) {
-    const mismatches = listMismatches(directory, recording);
+    const mismatches = await listMismatches(directory, recording).catch(
+      (error: Error) => [error.message],
+    );
     console.log(`${mismatches.length > 0 ? 'FAIL' : 'ok  '} ${recording.file}`);
     mismatches.forEach(mismatch => console.log(`     ${mismatch}`));
     failedCount += mismatches.length > 0 ? 1 : 0;
   }
   console.log(
-    `${recordings.length - failedCount} of ${recordings.length} post recordings passed`,
+    `${recordings.length - failedCount} of ${recordings.length} recordings passed`,
   );
   return recordings.length > 0 && failedCount === 0;
 };
 
 const [recordingsDirectory] = process.argv.slice(2);
-if (!recordingsDirectory) {
+if (recordingsDirectory) {
+  checkRecordings(recordingsDirectory).then(hasPassed => {
+    process.exitCode = hasPassed ? 0 : 1;
+  });
+} else {
   console.error('Usage: npm run test:recordings -- <directory>');
+  process.exitCode = 1;
 }
-process.exitCode =
-  recordingsDirectory && checkRecordings(recordingsDirectory) ? 0 : 1;

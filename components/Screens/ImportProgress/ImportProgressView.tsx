@@ -1,0 +1,126 @@
+import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import {faPause} from '@fortawesome/free-solid-svg-icons/faPause';
+import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {formatTimeRemaining} from '../../../lib/Helpers/formatting';
+import {
+  describeImportCounts,
+  getImportTitle,
+  type ImportProgress,
+} from '../../../lib/Helpers/importStatus';
+import {setImportPaused} from '../../../lib/Services/Import/importProgress';
+import {useAction} from '../../../lib/Stores/useAction';
+import {useVault} from '../../../lib/Stores/vaultContext';
+import {SPACING} from '../../../styles/metrics';
+import {AppText} from '../../Common/AppText';
+import {Button} from '../../Common/Button';
+import {Card} from '../../Common/Card';
+import {CountTiles} from '../../Common/CountTiles';
+import {IconTile} from '../../Common/IconTile';
+import {ProgressPanel} from '../../Common/ProgressPanel';
+import {useAnnouncement} from '../../Common/useAnnouncement';
+import {FailureNotice, RetryNotice, WaitNotice} from './ImportNotices';
+
+interface ImportProgressViewProps {
+  progress: ImportProgress;
+}
+
+export const ImportProgressView = ({
+  progress,
+}: ImportProgressViewProps): ReactElement => {
+  const {screenLock} = useVault();
+  const {phase, wait, totalCount, remainingCount, retryingCount, failedCount} =
+    progress;
+  const unloadedCount = failedCount + retryingCount;
+  const isWorking = phase === 'fetching' || phase === 'downloading';
+  useFocusEffect(
+    useCallback(() => {
+      screenLock.setKeepAwake(isWorking);
+      return () => screenLock.setKeepAwake(false);
+    }, [isWorking, screenLock]),
+  );
+  useAnnouncement(getImportTitle(progress));
+
+  return (
+    <>
+      {phase === 'finished' ? (
+        <FinishedCard progress={progress} />
+      ) : (
+        <RunningCard progress={progress} />
+      )}
+      {wait && <WaitNotice wait={wait} />}
+      <CountTiles
+        tiles={[
+          {
+            label: 'Loaded',
+            count: totalCount - remainingCount - unloadedCount,
+            tone: 'success',
+          },
+          {label: 'Failed', count: unloadedCount, tone: 'warning'},
+          ...(phase === 'finished'
+            ? []
+            : [{label: 'Media left', count: progress.downloadCount}]),
+        ]}
+      />
+      {retryingCount > 0 && !wait && (
+        <RetryNotice retryingCount={retryingCount} />
+      )}
+      {failedCount > 0 && <FailureNotice failedCount={failedCount} />}
+      {phase !== 'finished' && (
+        <AppText variant="secondary" tone="muted" isCentered>
+          {isWorking
+            ? 'Loading needs Nuthatch to be open, so this screen keeps your phone awake.'
+            : 'The posts are already in your vault.'}
+        </AppText>
+      )}
+    </>
+  );
+};
+
+const RunningCard = ({progress}: ImportProgressViewProps): ReactElement => {
+  const vault = useVault();
+  const {phase, totalCount, remainingCount, downloadCount, remainingMs} =
+    progress;
+  const isPaused = phase === 'paused';
+  const togglePause = useAction(() => setImportPaused(vault, !isPaused));
+  const countsText = describeImportCounts(progress);
+  return (
+    <ProgressPanel
+      title={getImportTitle(progress)}
+      fraction={(totalCount - remainingCount) / (totalCount + downloadCount)}
+      detail={
+        phase === 'fetching'
+          ? `${countsText} · ${formatTimeRemaining(remainingMs)}`
+          : countsText
+      }>
+      <Button
+        label={isPaused ? 'Resume' : 'Pause'}
+        icon={isPaused ? faPlay : faPause}
+        variant={isPaused ? 'primary' : 'secondary'}
+        onPress={togglePause.run}
+      />
+    </ProgressPanel>
+  );
+};
+
+const FinishedCard = ({progress}: ImportProgressViewProps): ReactElement => (
+  <Card style={styles.finished}>
+    <IconTile icon={faCircleCheck} tint="success" size={64} />
+    <AppText role="heading" variant="sheetTitle" isCentered>
+      {getImportTitle(progress)}
+    </AppText>
+    <AppText tone="muted" isCentered>
+      {`${describeImportCounts(progress)} in your vault`}
+    </AppText>
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  finished: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xl,
+  },
+});

@@ -1,0 +1,33 @@
+import {findStatusLinks} from '../../Helpers/statusLinks';
+import {
+  createLinkRow,
+  IGNORED_ROW,
+  SKIPPED_ROW,
+  type ImportRow,
+} from './importRow';
+
+const LINE_REGEXP = /[^\r\n]+/g;
+const ESCAPED_SLASH_REGEXP = /&(?:#x0*2f|#0*47|sol);/gi;
+
+/** A web address, a broken post link, or an id that a spreadsheet rounded. */
+const ATTEMPTED_LINK_REGEXP = /https?:\/\/|\/status\/|\de\+1\d/i;
+
+export const isMarkup = (text: string): boolean => /^\s*</.test(text);
+
+/**
+ * Yields every post link in any text. A line that has another kind of link instead is skipped,
+ * except in markup, where a line is no row.
+ */
+export function* readLinkRows(text: string): Generator<ImportRow> {
+  const hasRows = !isMarkup(text);
+  for (const [line] of text.matchAll(LINE_REGEXP)) {
+    const links = findStatusLinks(line.replace(ESCAPED_SLASH_REGEXP, '/'));
+    if (links.length > 0) {
+      yield* links.map(createLinkRow);
+    } else {
+      yield hasRows && ATTEMPTED_LINK_REGEXP.test(line)
+        ? SKIPPED_ROW
+        : IGNORED_ROW;
+    }
+  }
+}

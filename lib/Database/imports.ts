@@ -1,0 +1,96 @@
+import {ContentLevel} from '../../types/content';
+import type {ImportCounts} from '../../types/import';
+import {JobPriority} from '../../types/jobs';
+import type {SqlExecutor} from './database';
+import {buildImportStatus} from './importSchema';
+import type {PostSet} from './postSet';
+
+/** By post id, for those of `posts` that are in the vault and not deleted. */
+export const selectContentLevels = async (
+  executor: SqlExecutor,
+  posts: PostSet,
+): Promise<Map<string, ContentLevel>> => {
+  const rows = await executor.query<{id: string; contentLevel: ContentLevel}>(
+    `SELECT id, contentLevel FROM posts WHERE id IN (${posts.sql}) AND +deleted = 0`,
+    posts.parameters,
+  );
+  return new Map(rows.map(row => [row.id, row.contentLevel]));
+};
+
+/** Those of `posts` that were purged with their media kept. */
+export const selectKeptPostIds = async (
+  executor: SqlExecutor,
+  posts: PostSet,
+): Promise<string[]> => {
+  const rows = await executor.query<{postId: string}>(
+    `SELECT postId FROM tombstones WHERE postId IN (${posts.sql}) AND isMediaKept`,
+    posts.parameters,
+  );
+  return rows.map(row => row.postId);
+};
+
+/** Cancels the bulk fetches of those of `posts` that have received their content from an import. */
+export const deleteNeedlessFetchJobs = async (
+  transaction: SqlExecutor,
+  posts: PostSet,
+): Promise<void> => {
+  await transaction.run(
+    `DELETE FROM fetch_jobs WHERE +priority >= ${JobPriority.bulk} AND postId IN (
+       SELECT id FROM posts WHERE id IN (${posts.sql}) AND contentLevel = ${ContentLevel.complete})`,
+    posts.parameters,
+  );
+};
+
+/**
+ * Jobs run in id order, and an import inserts its posts from the bottom of the list to the top.
+ * Negating the ids of the new jobs makes the posts that the user sees first load first.
+ */
+export const reverseJobOrder = async (
+  transaction: SqlExecutor,
+  newPosts: PostSet,
+): Promise<void> => {
+  await transaction.run(
+    `UPDATE fetch_jobs SET id = -id WHERE postId IN (${newPosts.sql})`,
+    newPosts.parameters,
+  );
+  await transaction.run(
+    `UPDATE download_jobs SET id = -id
+     WHERE mediaId IN (SELECT id FROM media_items WHERE postId IN (${newPosts.sql}))`,
+    newPosts.parameters,
+  );
+};
+
+export const insertImportPosts = async (
+  transaction: SqlExecutor,
+  posts: PostSet,
+): Promise<void> => {
+  await transaction.run(
+    `INSERT INTO import_posts (postId, status)
+     SELECT id, ${buildImportStatus('posts')} FROM posts WHERE id IN (${posts.sql}) ON CONFLICT DO NOTHING`,
+    posts.parameters,
+  );
+};
+
+/** Forgets which posts belong to the import. The posts stay. */
+export const clearImportPosts = async (
+  executor: SqlExecutor,
+): Promise<void> => {
+  await executor.run('DELETE FROM import_posts');
+};
+
+const BULK_DOWNLOADS_SQL = `download_jobs WHERE priority = ${JobPriority.bulk} AND (kind = 'media') = 1`;
+
+export const selectImportCounts = async (
+  executor: SqlExecutor,
+): Promise<ImportCounts> => {
+  const [row] = await executor.query<Record<keyof ImportCounts, number>>(
+    `SELECT
+       (SELECT count(*) FROM import_posts) AS totalCount,
+       (SELECT count(*) FROM import_posts WHERE status = 'pending') AS remainingCount,
+       (SELECT count(*) FROM import_posts WHERE status = 'retrying') AS retryingCount,
+       (SELECT count(*) FROM import_posts WHERE status = 'failed') AS failedCount,
+       (SELECT count(*) FROM ${BULK_DOWNLOADS_SQL}) AS downloadCount,
+       (SELECT isWifiOnly FROM ${BULK_DOWNLOADS_SQL} LIMIT 1) AS areDownloadsWifiOnly`,
+  );
+  return {...row, areDownloadsWifiOnly: row.areDownloadsWifiOnly === 1};
+};
