@@ -1,6 +1,77 @@
+import {faWrench} from '@fortawesome/free-solid-svg-icons/faWrench';
+import {usePreventRemove} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {repairVault} from '../../../lib/Services/Repair/repairVault';
+import {showToast} from '../../../lib/Stores/toastStore';
+import {useOperation} from '../../../lib/Stores/useOperation';
+import {useVaultFilters} from '../../../lib/Stores/useVaultFilters';
+import {useVault} from '../../../lib/Stores/vaultContext';
+import type {RepairSummary} from '../../../types/snapshot';
+import {Banner} from '../../Common/Banner';
+import {Button} from '../../Common/Button';
+import {ProgressPanel} from '../../Common/ProgressPanel';
 import {Screen} from '../../Common/Screen';
+import {RepairHeading} from './RepairHeading';
+import {RepairResult} from './RepairResult';
+import {RepairSteps} from './RepairSteps';
 
-export const RepairScreen = (): ReactElement => (
-  <Screen title="Repair">{null}</Screen>
-);
+export const RepairScreen = (): ReactElement => {
+  const vault = useVault();
+  const {searchVault} = useVaultFilters();
+  const {state, start} = useOperation<number, RepairSummary>(
+    "Couldn't finish the repair. Nothing was lost. Try again.",
+  );
+  const startRepair = (): void => {
+    start(({onProgress}) => repairVault(vault, {onProgress}));
+  };
+  // A repair cannot be cancelled, so leaving would only hide its summary.
+  usePreventRemove(state.status === 'running', () =>
+    showToast({message: 'You can leave when the repair has finished'}),
+  );
+
+  const renderFooter = (): ReactElement => {
+    switch (state.status) {
+      case 'idle':
+        return <Button label="Start repair" onPress={startRepair} />;
+      case 'running':
+        return (
+          <ProgressPanel
+            title="Scanning your vault"
+            fraction={state.progress}
+            detail="Keep Nuthatch open until it finishes."
+          />
+        );
+      case 'failed':
+        return (
+          <>
+            <Banner tint="danger" message={state.message} />
+            <Button label="Try again" onPress={startRepair} />
+          </>
+        );
+      case 'succeeded':
+        return (
+          <>
+            <Button label="Go to Vault" onPress={() => searchVault('')} />
+            <Button label="Scan again" variant="quiet" onPress={startRepair} />
+          </>
+        );
+    }
+  };
+
+  return (
+    <Screen title="Repair My Vault" footer={renderFooter()}>
+      {state.status === 'succeeded' ? (
+        <RepairResult summary={state.result} />
+      ) : (
+        <>
+          <RepairHeading
+            icon={faWrench}
+            title="Find what went missing"
+            message="Run a repair after changing phones, or when a post or its media has disappeared."
+          />
+          <RepairSteps />
+        </>
+      )}
+    </Screen>
+  );
+};
