@@ -22,7 +22,7 @@ module.exports = {
     {
       displayName: 'screens',
       preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver.js',
+      resolver: '<rootDir>/test/screens/support/resolver.js',
       setupFiles: [
         'react-native-gesture-handler/jestSetup.js',
         '@shopify/flash-list/jestSetup.js',
