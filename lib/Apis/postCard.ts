@@ -20,7 +20,7 @@ const getBinding = (card: unknown, key: string): string | undefined => {
 
 /** Returns the media entities of a unified card in display order. */
 export const getCardMediaEntities = (tweet: unknown): unknown[] => {
-  const card = parseJson(getBinding(getCard(tweet), 'unified_card') ?? '');
+  const card = parseJson(getBinding(getCard(tweet), 'unified_card') ?? '{}');
   const entitiesById = getValue(card, 'media_entities');
   if (!isObject(entitiesById)) {
     return [];
