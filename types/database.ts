@@ -19,6 +19,8 @@ export interface DatabaseConnection {
 export interface DatabaseDriver {
   /** Creates the database when it is absent. */
   open(name: string): Promise<DatabaseConnection>;
+  /** The names of the databases that exist, in any order. */
+  listNames(): Promise<string[]>;
   /** The value to bind in `ATTACH DATABASE ? AS …`. */
   getAttachPath(name: string): string;
   /** Bytes of the database and its write-ahead log; 0 when it is absent. */

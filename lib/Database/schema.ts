@@ -1,4 +1,5 @@
 import {IMPORT_SCHEMA_STATEMENTS} from './importSchema';
+import {STORAGE_SCHEMA_STATEMENTS} from './storageSchema';
 
 // Schema 1. A released schema never changes: add a migration to migrations.ts instead.
 
@@ -129,6 +130,7 @@ const JOB_STATEMENTS = [
     UNIQUE (mediaId, kind)
   ) STRICT`,
   `CREATE INDEX download_jobs_by_priority ON download_jobs (priority, kind = 'media', id)`,
+  `CREATE INDEX download_jobs_any_network ON download_jobs (priority, kind = 'media', id) WHERE NOT isWifiOnly`,
   'CREATE INDEX download_jobs_delayed ON download_jobs (notBeforeMs) WHERE notBeforeMs > 0',
 ];
 
@@ -137,4 +139,5 @@ export const SCHEMA_STATEMENTS = [
   ...ORGANIZING_STATEMENTS,
   ...JOB_STATEMENTS,
   ...IMPORT_SCHEMA_STATEMENTS,
+  ...STORAGE_SCHEMA_STATEMENTS,
 ];

@@ -35,6 +35,10 @@ export const createDatabaseDriver = (
         close: () => database.closeAsync(),
       };
     },
+    listNames: async () =>
+      (await fileSystem.listNames(location)).filter(name =>
+        name.endsWith('.sqlite'),
+      ),
     getAttachPath: getPath,
     getSize: async name =>
       ((await fileSystem.getFileSize(getPath(name))) ?? 0) +

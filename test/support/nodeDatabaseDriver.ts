@@ -40,6 +40,8 @@ export const createNodeDatabaseDriver = (directory: string): DatabaseDriver => {
         },
       };
     },
+    listNames: async () =>
+      fs.readdirSync(directory).filter(name => name.endsWith('.sqlite')),
     getAttachPath: getPath,
     getSize: async name =>
       listSuffixes(name).reduce(

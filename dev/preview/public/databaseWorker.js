@@ -130,6 +130,11 @@ const commands = {
     getDatabase(connectionId).close();
     databasesByConnectionId.delete(connectionId);
   },
+  listNames: pool =>
+    pool
+      .getFileNames()
+      .filter(path => path.endsWith('.sqlite'))
+      .map(path => path.slice(1)),
   getSize: (pool, path) =>
     pool.getFileNames().includes(path) ? pool.exportFile(path).length : 0,
   // The pool cannot rename a file, and it imports valid databases only.

@@ -61,6 +61,7 @@ export const createWasmDatabaseDriver =
           close: () => sendCommand('close', connectionId),
         };
       },
+      listNames: () => sendCommand<string[]>('listNames'),
       getSize: name => sendCommand<number>('getSize', getAttachPath(name)),
       rename: (name, newName) =>
         sendCommand('rename', getAttachPath(name), getAttachPath(newName)),

@@ -13,6 +13,7 @@ const DEVICE_TABLES = [
   'fetch_jobs',
   'download_jobs',
   'import_posts',
+  'media_removals',
   'tombstones',
 ];
 

@@ -6,11 +6,13 @@ import {startFetchQueue} from '../Queues/fetchQueue';
 import {startPostFileBackfill} from '../Repair/postFileBackfill';
 import {startSearchIndexing} from '../Search/searchIndexing';
 import {startShareQueue} from '../shareQueue';
+import {startMediaRemoval} from '../Storage/removeMedia';
 import type {Vault} from './vault';
 import type {BackgroundTask} from './worker';
 
 const TASK_STARTERS: ((vault: Vault) => BackgroundTask)[] = [
   startPurging,
+  startMediaRemoval,
   startShareQueue,
   startFetchQueue,
   startDownloadQueue,
