@@ -1,4 +1,5 @@
 import {faBoxArchive} from '@fortawesome/free-solid-svg-icons/faBoxArchive';
+import {faBroom} from '@fortawesome/free-solid-svg-icons/faBroom';
 import {faDownload} from '@fortawesome/free-solid-svg-icons/faDownload';
 import {faFolderMinus} from '@fortawesome/free-solid-svg-icons/faFolderMinus';
 import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
@@ -54,6 +55,12 @@ export const MoreActionsSheet = ({
       subtitle: 'Save the media to Photos or Files',
       icon: faDownload,
       onPress: () => openSheet('export', postIds),
+    },
+    {
+      title: 'Remove media',
+      subtitle: 'Free space and keep the posts',
+      icon: faBroom,
+      onPress: () => openSheet('removeMedia', postIds),
     },
   ];
   if (collectionId) {

@@ -9,6 +9,7 @@ import {CollectionSheet} from '../../Modals/CollectionSheet';
 import {DeleteSheet} from '../../Modals/DeleteSheet';
 import {ExportSheet} from '../../Modals/ExportSheet';
 import {RatingSheet} from '../../Modals/RatingSheet';
+import {RemoveMediaSheet} from '../../Modals/RemoveMediaSheet';
 import {TagSheet} from '../../Modals/TagSheet';
 import {MoreActionsSheet} from './MoreActionsSheet';
 import {usePostListControls, type PostSheetKind} from './postListContext';
@@ -39,6 +40,7 @@ export const PostSheets = ({
       pruneSelection(vault, selectionStore, query).catch(vault.logError);
     },
   };
+  const endSelection = (): void => clearSelection(selectionStore);
   switch (kind) {
     case 'tags':
       return <TagSheet {...sheetProps} />;
@@ -47,14 +49,11 @@ export const PostSheets = ({
     case 'collections':
       return <CollectionSheet {...sheetProps} />;
     case 'delete':
-      return (
-        <DeleteSheet
-          {...sheetProps}
-          onDeleted={() => clearSelection(selectionStore)}
-        />
-      );
+      return <DeleteSheet {...sheetProps} onDeleted={endSelection} />;
     case 'export':
       return <ExportSheet {...sheetProps} />;
+    case 'removeMedia':
+      return <RemoveMediaSheet {...sheetProps} onRemoved={endSelection} />;
     case 'more':
       return <MoreActionsSheet {...sheetProps} />;
   }

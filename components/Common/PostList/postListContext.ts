@@ -5,7 +5,13 @@ import type {PostQueryStore} from '../../../lib/Stores/postQueryStore';
 import type {SelectionStore} from '../../../lib/Stores/selectionStore';
 
 export type PostSheetKind =
-  'tags' | 'rating' | 'collections' | 'more' | 'export' | 'delete';
+  | 'tags'
+  | 'rating'
+  | 'collections'
+  | 'more'
+  | 'export'
+  | 'removeMedia'
+  | 'delete';
 
 /** Constant for the life of a list, so that it re-renders no cell. */
 export interface PostListControls {

@@ -1,4 +1,6 @@
+import {openMissingMedia} from '../../automation/openMissingMedia';
 import {getButton, getCards, getSearchField} from '../../automation/postLists';
+import {SAMPLE_POSTS} from '../../samples/samplePosts';
 import {expect, scene} from '../scene';
 
 scene('collections', async ({app, page, capture}) => {
@@ -58,4 +60,14 @@ scene('tags', async ({app, page, capture}) => {
   await capture('tags-merge');
   await page.getByRole('button', {name: /^travel/}).click();
   await capture('tags-merge-confirmation');
+});
+
+scene('missing media list', async ({app, page, capture}) => {
+  await app.loadPosts([SAMPLE_POSTS.fourPhotos, SAMPLE_POSTS.auroraVideo]);
+  await openMissingMedia(app);
+  await expect(getCards(page)).toHaveCount(2);
+  await capture('missing-media-list');
+  await getButton(page, 'Download again').click();
+  await expect(page.getByText('No missing media')).toBeVisible();
+  await capture('missing-media-list-empty');
 });

@@ -126,6 +126,24 @@ scene('vault selection and filters', async ({app, page, capture}) => {
   await capture('vault-filtered');
 });
 
+scene('vault extreme content', async ({app, page, capture}) => {
+  const {longName, longestPost, panorama, tallPhoto, arabic, japanese} =
+    SAMPLE_POSTS;
+  await app.loadPosts([
+    tallPhoto,
+    panorama,
+    japanese,
+    longestPost,
+    arabic,
+    longName,
+  ]);
+  await expect(page.getByText('6 posts')).toBeVisible();
+  await capture('vault-extreme-text');
+  await getButton(page, 'Show as grid').click();
+  await expect(getTiles(page).first()).toBeVisible();
+  await capture('vault-extreme-shapes');
+});
+
 scene('vault palettes', async ({app, page, capture}) => {
   await app.loadSampleVault();
   for (const paletteId of PALETTE_IDS) {
