@@ -1,7 +1,50 @@
+import {faCircleArrowUp} from '@fortawesome/free-solid-svg-icons/faCircleArrowUp';
+import {faHardDrive} from '@fortawesome/free-solid-svg-icons/faHardDrive';
+import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
+import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type {ReactElement} from 'react';
 import {getUserMessage} from '../../lib/Helpers/userError';
-import {ErrorState} from '../Common/ErrorState';
+import {InsufficientSpaceError} from '../../lib/Services/Backups/snapshotErrors';
+import {
+  MigrationFailure,
+  NewerDatabaseError,
+} from '../../lib/Services/Repair/startupErrors';
+import type {Tint} from '../../styles/tones';
+import {EmptyState} from '../Common/EmptyState';
+import type {IconDefinition} from '../Common/Icon';
 import {StandaloneScreen} from './StandaloneScreen';
+
+interface Heading {
+  icon: IconDefinition;
+  tint: Tint;
+  title: string;
+}
+
+const getHeading = (error: unknown): Heading => {
+  if (error instanceof MigrationFailure) {
+    return {
+      icon: faShieldHalved,
+      tint: 'warning',
+      title: "The update didn't finish",
+    };
+  }
+  if (error instanceof InsufficientSpaceError) {
+    return {
+      icon: faHardDrive,
+      tint: 'warning',
+      title: 'This phone is almost full',
+    };
+  }
+  if (error instanceof NewerDatabaseError) {
+    return {icon: faCircleArrowUp, tint: 'info', title: 'Update Nuthatch'};
+  }
+  return {
+    icon: faTriangleExclamation,
+    tint: 'danger',
+    title: "Couldn't open your vault",
+  };
+};
 
 interface StartupFailureScreenProps {
   error: unknown;
@@ -13,13 +56,18 @@ export const StartupFailureScreen = ({
   onRetry,
 }: StartupFailureScreenProps): ReactElement => (
   <StandaloneScreen>
-    <ErrorState
-      title="Couldn't open your vault"
+    <EmptyState
+      {...getHeading(error)}
       message={getUserMessage(
         error,
         'Your posts are still on this phone. Free some space if it is full, then try again.',
       )}
-      onRetry={onRetry}
+      action={
+        // Only an update of the app helps with a newer database.
+        error instanceof NewerDatabaseError
+          ? undefined
+          : {label: 'Try again', icon: faRotateRight, onPress: onRetry}
+      }
     />
   </StandaloneScreen>
 );
