@@ -7,6 +7,7 @@ import type {ReactElement} from 'react';
 import {Row} from '../../Common/Row';
 import {RowGroup} from '../../Common/RowGroup';
 import {SectionTitle} from '../../Common/SectionTitle';
+import {ExportImportRow} from './ExportImportRow';
 
 export const FileSources = (): ReactElement => {
   const navigation = useNavigation();
@@ -41,6 +42,7 @@ export const FileSources = (): ReactElement => {
           subtitle="Scroll through them and they're collected"
           onPress={() => navigation.navigate('BookmarkCapture')}
         />
+        <ExportImportRow />
       </RowGroup>
     </>
   );
