@@ -103,7 +103,8 @@ const CharacterCounter = ({
   text,
   characterLimit,
 }: CharacterCounterProps): ReactElement => {
-  const characterCount = countCharacters(text);
+  // Names and notes are stored without surrounding whitespace.
+  const characterCount = countCharacters(text.trim());
   return (
     <AppText
       variant="secondary"

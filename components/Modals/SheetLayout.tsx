@@ -1,4 +1,4 @@
-import {useContext, type ReactElement, type ReactNode} from 'react';
+import {useContext, useState, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {withTiming} from 'react-native-reanimated';
@@ -40,6 +40,9 @@ export const SheetLayout = ({
 }: SheetLayoutProps): ReactElement => {
   const styles = useStyles();
   const controls = useContext(SheetControlsContext);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = bodyHeight > 0 && contentHeight - bodyHeight > 1;
   useAnnouncement(title);
   if (!controls) {
     throw new Error(
@@ -99,13 +102,19 @@ export const SheetLayout = ({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
       ) : (
         <View style={styles.shrinkable}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>
+          {footer}
+        </View>
+      )}
     </View>
   );
 };
@@ -135,7 +144,10 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
+  dividedFooter: {borderTopColor: colors.border},
   footer: {
+    borderTopWidth: 1,
+    borderTopColor: colors.transparent,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.page,
     paddingVertical: SPACING.sm,

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {SAMPLE_POSTS} from '../../dev/samples/samplePosts';
 import {createSnapshot} from '../../lib/Services/Backups/createSnapshot';
 import {loadSettings} from '../../lib/Services/settings';
 import {version} from '../../package.json';
@@ -55,6 +56,14 @@ test('a setting that cannot be stored reverts with a message', async () => {
     await screen.findByText(/Couldn't save this setting/),
   ).toBeOnTheScreen();
   expect(screen.getByRole('switch', {name: /Auto-archive/})).toBeChecked();
+});
+
+test('the Storage row counts the media files', async () => {
+  await renderApp({postIds: [SAMPLE_POSTS.twoPhotos.statusId]});
+
+  await pressControl('tab', 'Settings');
+
+  expect(await screen.findByText(/ KB in 2 media files$/)).toBeOnTheScreen();
 });
 
 test('the Backups row shows the last snapshot', async () => {

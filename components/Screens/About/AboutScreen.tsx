@@ -2,8 +2,9 @@ import {faCloud} from '@fortawesome/free-solid-svg-icons/faCloud';
 import {faEyeSlash} from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import {faTowerBroadcast} from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
+import {formatCount} from '../../../lib/Helpers/formatting';
 import {useOpenUrl} from '../../../lib/Stores/useOpenUrl';
 import {version} from '../../../package.json';
 import {SPACING} from '../../../styles/metrics';
@@ -12,12 +13,15 @@ import {Row} from '../../Common/Row';
 import {RowGroup} from '../../Common/RowGroup';
 import {Screen} from '../../Common/Screen';
 import {SectionTitle} from '../../Common/SectionTitle';
+import {Sheet} from '../../Modals/Sheet';
 import {MIT_LICENSE_PACKAGES} from './credits';
 
 const ICON_LICENSE_URL = 'https://fontawesome.com/license/free';
 
 export const AboutScreen = (): ReactElement => {
   const openUrl = useOpenUrl();
+  const [isLibraryListVisible, setIsLibraryListVisible] = useState(false);
+  const closeLibraryList = (): void => setIsLibraryListVisible(false);
   return (
     <Screen title="About">
       <View style={styles.identity}>
@@ -67,14 +71,26 @@ export const AboutScreen = (): ReactElement => {
         <Row title="SQLite" subtitle="Public domain" />
         <Row title="Notifee" subtitle="Apache License 2.0" />
         <Row
-          title="Libraries under the MIT License"
-          subtitle={MIT_LICENSE_PACKAGES.join(', ')}
+          title="Open-source libraries"
+          subtitle={`${formatCount(MIT_LICENSE_PACKAGES.length, 'package')} under the MIT License`}
+          onPress={() => setIsLibraryListVisible(true)}
         />
       </RowGroup>
 
       <AppText variant="secondary" tone="muted" isCentered>
         Nuthatch is not affiliated with X Corp.
       </AppText>
+
+      <Sheet
+        isVisible={isLibraryListVisible}
+        onClose={closeLibraryList}
+        title="Open-source libraries"
+        subtitle="Under the MIT License"
+        headerAction={{label: 'Done', onPress: closeLibraryList}}>
+        {MIT_LICENSE_PACKAGES.map(name => (
+          <AppText key={name}>{name}</AppText>
+        ))}
+      </Sheet>
     </Screen>
   );
 };

@@ -1,6 +1,6 @@
 import {faFileExport} from '@fortawesome/free-solid-svg-icons/faFileExport';
 import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
-import {faHardDrive} from '@fortawesome/free-solid-svg-icons/faHardDrive';
+
 import {faTags} from '@fortawesome/free-solid-svg-icons/faTags';
 import {faWrench} from '@fortawesome/free-solid-svg-icons/faWrench';
 import {useNavigation} from '@react-navigation/native';
@@ -8,17 +8,13 @@ import type {ReactElement} from 'react';
 import {Row} from '../../Common/Row';
 import {RowGroup} from '../../Common/RowGroup';
 import {BackupsRow} from './BackupsRow';
+import {StorageRow} from './StorageRow';
 
 export const VaultRows = (): ReactElement => {
   const navigation = useNavigation();
   return (
     <RowGroup>
-      <Row
-        icon={faHardDrive}
-        title="Storage used"
-        subtitle="Media, snapshots and database"
-        onPress={() => navigation.navigate('Storage')}
-      />
+      <StorageRow />
       <BackupsRow />
       <Row
         icon={faWrench}

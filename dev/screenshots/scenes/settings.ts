@@ -1,7 +1,8 @@
+import {SAMPLE_POSTS} from '../../samples/samplePosts';
 import {scene} from '../scene';
 
 scene('settings', async ({app, page, capture}) => {
-  await app.loadSampleVault();
+  await app.loadPosts([SAMPLE_POSTS.valleyVideo, SAMPLE_POSTS.fourPhotos]);
   await app.openTab('Settings');
   await capture('settings');
 
@@ -18,4 +19,7 @@ scene('settings', async ({app, page, capture}) => {
 
   await page.getByText('not affiliated').scrollIntoViewIfNeeded();
   await capture('about credits');
+
+  await page.getByRole('button', {name: /^Open-source libraries/}).click();
+  await capture('about libraries');
 });
