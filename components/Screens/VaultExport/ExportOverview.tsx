@@ -52,7 +52,7 @@ export const ExportOverview = ({
           icon={faRotate}
           iconTint="neutral"
           title="Quick updates"
-          subtitle="Choose the same folder again and only new media is copied."
+          subtitle="Choose the same folder again: only new media is copied, and posts you deleted leave the export."
         />
       </RowGroup>
     ) : (

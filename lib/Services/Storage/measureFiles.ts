@@ -2,7 +2,7 @@ import type {FileSystem} from '../../../types/files';
 import type {FileTotals} from '../../../types/storage';
 
 /** Each size is one native call, and a directory can hold 100,000 files. */
-export const MAX_MEASURED_FILE_COUNT = 400;
+const MAX_MEASURED_FILE_COUNT = 400;
 
 export const sumTotals = (totals: readonly FileTotals[]): FileTotals => ({
   fileCount: totals.reduce((sum, {fileCount}) => sum + fileCount, 0),

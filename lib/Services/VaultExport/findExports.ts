@@ -5,6 +5,9 @@ import {getDirectoryName, type ExportDirectory} from './exportDirectory';
 import {EXPORT_FORMAT_VERSION, listMarkedDirectories} from './exportMarker';
 import {readLatestRevision, type Revision} from './revisions';
 
+export const NEWER_VERSION_MESSAGE =
+  'This export was made by a newer version of Nuthatch. Update the app to import it.';
+
 export interface FoundExport {
   directory: ExportDirectory;
   name: string;
@@ -33,9 +36,7 @@ export const findExports = async (
     ({marker}) => marker.formatVersion <= EXPORT_FORMAT_VERSION,
   );
   if (readableDirectories.length === 0) {
-    throw new UserError(
-      'This export was made by a newer version of Nuthatch. Update the app to import it.',
-    );
+    throw new UserError(NEWER_VERSION_MESSAGE);
   }
   const foundExports: FoundExport[] = [];
   for (const directory of readableDirectories) {

@@ -7,7 +7,7 @@ import {requireFreeSpace, SnapshotRefusal} from '../Backups/snapshotErrors';
 import {purgeDeletedPosts} from '../Posts/purgePosts';
 import type {Vault} from '../Vault/vault';
 import {runWithTemporaryPath} from './exportDirectory';
-import type {FoundExport} from './findExports';
+import {NEWER_VERSION_MESSAGE, type FoundExport} from './findExports';
 import {
   countFiles,
   listLackingFiles,
@@ -33,7 +33,7 @@ export interface ExportImportResult extends Pick<
 
 const describeRefusal = ({reason}: SnapshotRefusal): string =>
   reason === 'newer'
-    ? 'This export was made by a newer version of Nuthatch. Update the app to import it.'
+    ? NEWER_VERSION_MESSAGE
     : 'This export is incomplete or was changed: files in its data folder are missing or damaged. If it is still being copied or synced, wait and try again. Your vault is unchanged.';
 
 const stageAndMerge = async (

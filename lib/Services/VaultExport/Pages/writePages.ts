@@ -210,4 +210,5 @@ export const writePages = async (
     await writeCollectionIndex(vault, writer);
   }
   await removeStalePages(directory, writtenPaths);
+  onProgress(1);
 };
