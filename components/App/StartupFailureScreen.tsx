@@ -46,6 +46,14 @@ const getHeading = (error: unknown): Heading => {
   };
 };
 
+const getMessage = (error: unknown): string =>
+  error instanceof InsufficientSpaceError
+    ? `Nuthatch has to update or recover your vault before it opens. ${error.message}`
+    : getUserMessage(
+        error,
+        'Your posts are still on this phone. Free some space if it is full, then try again.',
+      );
+
 interface StartupFailureScreenProps {
   error: unknown;
   onRetry(): void;
@@ -58,10 +66,7 @@ export const StartupFailureScreen = ({
   <StandaloneScreen>
     <EmptyState
       {...getHeading(error)}
-      message={getUserMessage(
-        error,
-        'Your posts are still on this phone. Free some space if it is full, then try again.',
-      )}
+      message={getMessage(error)}
       action={
         // Only an update of the app helps with a newer database.
         error instanceof NewerDatabaseError

@@ -1,6 +1,8 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {StartupFailureScreen} from '../../components/App/StartupFailureScreen';
 import {MIGRATIONS} from '../../lib/Database/migrations';
+import {createSnapshot} from '../../lib/Services/Backups/createSnapshot';
+import {updateSettings} from '../../lib/Services/settings';
 import {TEXT_ID} from '../support/backupFixtures';
 import {
   createTestDependencies,
@@ -13,6 +15,45 @@ const pressButton = async name =>
   fireEvent.press(await screen.findByRole('button', {name}));
 
 afterEach(() => jest.restoreAllMocks());
+
+describe('the Backups screen', () => {
+  const openBackups = async () => {
+    fireEvent.press(screen.getByRole('tab', {name: 'Settings'}));
+    await pressButton(/^Backups/);
+  };
+
+  test('stays open when Back is pressed during a restore', async () => {
+    await renderApp({postIds: [TEXT_ID], prepareVault: createSnapshot});
+    await openBackups();
+    await pressButton(/Manual/);
+    await screen.findByRole('radio', {name: /^Overwrite/});
+    await pressButton('Continue');
+
+    await pressButton('Merge');
+    fireEvent.press(
+      screen.getByLabelText('Back', {includeHiddenElements: true}),
+    );
+
+    expect(screen.getByText(/You can leave when/)).toBeOnTheScreen();
+    expect(await screen.findByText('Vault restored')).toBeOnTheScreen();
+  });
+
+  test('syncs again after the user picks a revoked directory anew', async () => {
+    const phone = await createTestDependencies();
+    Object.assign(phone.cloudDrive, {kind: 'directory', isAvailable: false});
+    await renderApp({
+      dependencies: phone,
+      prepareVault: vault => updateSettings(vault, {cloudSync: true}),
+    });
+    await openBackups();
+    await screen.findByText(/Choose the folder again/);
+    phone.cloudDrive.isAvailable = true;
+
+    await pressButton('Choose folder');
+
+    expect(await screen.findByText(/up to date/)).toBeOnTheScreen();
+  });
+});
 
 describe('a rendering error', () => {
   const crashBackupsScreen = async () => {

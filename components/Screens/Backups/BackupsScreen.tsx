@@ -1,4 +1,5 @@
 import {faFileExport} from '@fortawesome/free-solid-svg-icons/faFileExport';
+import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
 import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
@@ -38,6 +39,10 @@ export const BackupsScreen = (): ReactElement => {
       <CreateSnapshotButton variant={isVaultEmpty ? 'secondary' : 'primary'} />
       <CloudSyncCard />
       <SectionTitle>Snapshots</SectionTitle>
+      <AppText variant="secondary" tone="muted">
+        Tap one to restore it. Snapshots hold your posts, ratings, notes, tags
+        and collections, but never videos, photos or your X sign-in.
+      </AppText>
       <SnapshotList
         isVaultEmpty={isVaultEmpty}
         onSelect={setSelectedSnapshot}
@@ -53,17 +58,22 @@ export const BackupsScreen = (): ReactElement => {
             onPress={() => navigation.navigate('MissingMedia')}
           />
         )}
-        <Row
-          icon={faFileExport}
-          title="Export vault"
-          subtitle="A full copy, with your media"
-          onPress={() => navigation.navigate('VaultExport')}
-        />
+        {isVaultEmpty ? (
+          <Row
+            icon={faFileImport}
+            title="Import an exported vault"
+            subtitle="Brings its media along"
+            onPress={() => navigation.navigate('Import')}
+          />
+        ) : (
+          <Row
+            icon={faFileExport}
+            title="Export vault"
+            subtitle="A full copy, with your media"
+            onPress={() => navigation.navigate('VaultExport')}
+          />
+        )}
       </RowGroup>
-      <AppText variant="secondary" tone="muted">
-        Snapshots hold your posts, ratings, notes, tags and collections. They
-        never hold videos, photos or your X sign-in.
-      </AppText>
       {selectedSnapshot && (
         <SnapshotSheets
           key={selectedSnapshot.id}

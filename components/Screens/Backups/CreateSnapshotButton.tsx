@@ -8,6 +8,7 @@ import {useVault} from '../../../lib/Stores/vaultContext';
 import {Banner} from '../../Common/Banner';
 import {Button} from '../../Common/Button';
 import {ProgressPanel} from '../../Common/ProgressPanel';
+import {useLeaveGuard} from '../../Common/useLeaveGuard';
 
 interface CreateSnapshotButtonProps {
   variant: 'primary' | 'secondary';
@@ -20,6 +21,7 @@ export const CreateSnapshotButton = ({
   const {state, start} = useOperation<number, void>(
     "Couldn't create a snapshot. Try again.",
   );
+  useLeaveGuard(state.status === 'running');
   const startSnapshot = (): Promise<void> =>
     start(async ({onProgress}) => {
       const {postCount} = await createSnapshot(vault, 'manual', {onProgress});

@@ -6,7 +6,7 @@ import {useCloudSync} from './useCloudSync';
 
 const MESSAGES = {
   icloud:
-    'If your old phone synced its snapshots, turn on sync here to find them in your iCloud Drive.',
+    'If your old phone synced its snapshots, turn on sync here to find them in iCloud Drive.',
   directory:
     'If your old phone synced its snapshots, turn on sync here and pick the same folder.',
 };

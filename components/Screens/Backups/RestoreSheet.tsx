@@ -1,4 +1,3 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
 import {formatShortDate} from '../../../lib/Helpers/formatting';
 import {
@@ -14,6 +13,7 @@ import type {
   SnapshotSummary,
 } from '../../../types/snapshot';
 import {ProgressPanel} from '../../Common/ProgressPanel';
+import {useLeaveGuard} from '../../Common/useLeaveGuard';
 import {SheetLayout} from '../../Modals/SheetLayout';
 import {SheetPortal} from '../../Modals/SheetPortal';
 import {RestoreChoice} from './RestoreChoice';
@@ -49,9 +49,8 @@ export const RestoreSheet = ({
   }, [id, startPreview, vault]);
   useEffect(loadPreview, [loadPreview]);
 
-  // A restore cannot be cancelled, so leaving would only hide its outcome.
   const isRestoring = restore.status === 'running';
-  usePreventRemove(isRestoring, () => undefined);
+  useLeaveGuard(isRestoring);
 
   const renderStep = (): ReactElement => {
     if (restore.status === 'running') {

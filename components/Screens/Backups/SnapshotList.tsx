@@ -67,7 +67,7 @@ export const SnapshotList = ({
             subtitle={
               isVaultEmpty
                 ? 'On your old phone, open Backups, create a snapshot and turn on Sync to cloud.'
-                : 'Create one now. Nuthatch also makes one each day that you use it and your vault changed.'
+                : 'Create one now. Nuthatch also makes a daily one when your vault has changed.'
             }
           />
         )}
@@ -113,8 +113,8 @@ const CloudListingNotice = ({
     return (
       <Banner
         icon={faCloudArrowDown}
-        title={`${formatCount(listing.unavailableCount, 'more snapshot')} in the cloud`}
-        message="Not downloaded to this phone yet, or unreadable. Stay online and check again."
+        title={`${formatCount(listing.unavailableCount, 'cloud snapshot')} not listed yet`}
+        message="Not downloaded to this phone, or unreadable. Stay online and check again."
         action={action}
       />
     );

@@ -1,8 +1,6 @@
 import {faWrench} from '@fortawesome/free-solid-svg-icons/faWrench';
-import {usePreventRemove} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {repairVault} from '../../../lib/Services/Repair/repairVault';
-import {showToast} from '../../../lib/Stores/toastStore';
 import {useOperation} from '../../../lib/Stores/useOperation';
 import {useVaultFilters} from '../../../lib/Stores/useVaultFilters';
 import {useVault} from '../../../lib/Stores/vaultContext';
@@ -11,6 +9,7 @@ import {Banner} from '../../Common/Banner';
 import {Button} from '../../Common/Button';
 import {ProgressPanel} from '../../Common/ProgressPanel';
 import {Screen} from '../../Common/Screen';
+import {useLeaveGuard} from '../../Common/useLeaveGuard';
 import {RepairHeading} from './RepairHeading';
 import {RepairResult} from './RepairResult';
 import {RepairSteps} from './RepairSteps';
@@ -24,10 +23,7 @@ export const RepairScreen = (): ReactElement => {
   const startRepair = (): void => {
     start(({onProgress}) => repairVault(vault, {onProgress}));
   };
-  // A repair cannot be cancelled, so leaving would only hide its summary.
-  usePreventRemove(state.status === 'running', () =>
-    showToast({message: 'You can leave when the repair has finished'}),
-  );
+  useLeaveGuard(state.status === 'running');
 
   const renderFooter = (): ReactElement => {
     switch (state.status) {

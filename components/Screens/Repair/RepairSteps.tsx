@@ -10,7 +10,7 @@ export const RepairSteps = (): ReactElement => (
     <Row
       icon={faClockRotateLeft}
       title="Restores lost posts"
-      subtitle="From your snapshots and the files on this phone"
+      subtitle="From your snapshots and from the files that are still on this phone"
     />
     <Row
       icon={faLink}

@@ -1,0 +1,96 @@
+import {
+  createSnapshot,
+  openBackups,
+  openRepair,
+  removeDatabase,
+  removeMediaFile,
+  removePostRows,
+} from '../../automation/backups';
+import {getButton} from '../../automation/postLists';
+import {SAMPLE_POSTS} from '../../samples/samplePosts';
+import {expect, scene} from '../scene';
+
+const {onePhoto, twoPhotos, textOnly} = SAMPLE_POSTS;
+
+scene.use({isAppLaunched: false});
+
+scene('repair', async ({app, page, capture}) => {
+  await app.loadPosts([onePhoto, twoPhotos, textOnly]);
+  await openRepair(app);
+  await expect(getButton(page, 'Start repair')).toBeVisible();
+  await capture('repair-start');
+
+  await app.injectFault({method: 'fileSystem.listNames', behavior: 'fail'});
+  await getButton(page, 'Start repair').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await capture('repair-failed');
+
+  await app.clearFaults();
+  await app.injectFault({
+    method: 'fileSystem.listNames',
+    behavior: 'hang',
+    argumentPattern: 'snapshots',
+  });
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText('30%')).toBeVisible();
+  await capture('repair-scanning');
+
+  await app.clearFaults();
+  await expect(page.getByText('Nothing to repair')).toBeVisible();
+  await capture('repair-healthy');
+
+  await removePostRows(app, twoPhotos);
+  await removeMediaFile(app, onePhoto);
+  await getButton(page, 'Scan again').click();
+  await expect(page.getByText('Repair finished')).toBeVisible();
+  await capture('repair-result');
+});
+
+scene('startup', async ({app, page, capture}) => {
+  app.allowError(/Injected fault|Not enough space|newer version/);
+  await app.loadPosts([onePhoto, textOnly]);
+  await openBackups(app);
+  await createSnapshot(page);
+
+  await app.injectFault({method: 'databaseDriver.open', behavior: 'fail'});
+  await app.relaunch();
+  await capture('startup-failed');
+
+  await app.clearFaults();
+  await app.injectFault({method: 'databaseDriver.open', behavior: 'hang'});
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText('Opening your vault…')).toBeVisible();
+  await capture('startup-opening');
+
+  await app.clearFaults();
+  await removeDatabase(app);
+  await app.setFreeBytes(2e6);
+  await app.launch();
+  await capture('startup-disk-full');
+
+  await app.setFreeBytes(48e9);
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText('Your vault was recovered')).toBeVisible();
+  await capture('vault-recovered');
+
+  await app.executeSql('PRAGMA user_version = 99');
+  await app.close();
+  await app.evaluate(device => device.openApp());
+  await expect(page.getByText('newer version of Nuthatch')).toBeVisible();
+  await capture('startup-newer-database');
+});
+
+scene('crash', async ({app, page, capture}) => {
+  app.allowError(/Injected rendering error/);
+  await app.loadPosts([]);
+  await app.evaluate(({standIns}) => {
+    Object.defineProperty(standIns.cloudDrive, 'kind', {
+      get: () => {
+        throw new Error('Injected rendering error');
+      },
+    });
+  });
+  await openBackups(app);
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await capture('crash');
+});
