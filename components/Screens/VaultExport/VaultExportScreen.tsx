@@ -159,7 +159,12 @@ export const VaultExportScreen = ({
           message={
             collectionId
               ? 'Add posts to this collection first.'
-              : 'Save a post first. To bring in an earlier export, use Import.'
+              : 'Save a post first, or bring in an earlier export.'
+          }
+          action={
+            collectionId
+              ? undefined
+              : {label: 'Import', onPress: () => navigation.navigate('Import')}
           }
         />
       ) : (

@@ -1,0 +1,47 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import {expect} from '@playwright/test';
+import type {AppDriver} from './appDriver';
+import {getButton} from './postLists';
+
+/** The export inside the directory that the preview's picker returns. */
+export const EXPORT_PATH = '/external/Documents/Nuthatch vault';
+
+/** The tab bar must be on screen. */
+export const openSettingsRow = async (
+  app: AppDriver,
+  title: 'Storage used' | 'Export vault' | 'Import',
+): Promise<void> => {
+  await app.openTab('Settings');
+  await app.page.getByRole('button', {name: new RegExp(`^${title}`)}).click();
+};
+
+export const exportWholeVault = async (app: AppDriver): Promise<void> => {
+  await openSettingsRow(app, 'Export vault');
+  await getButton(app.page, 'Choose a folder').click();
+  await expect(app.page.getByText('Export finished')).toBeVisible({
+    timeout: 30_000,
+  });
+};
+
+export const pickExportToImport = async (app: AppDriver): Promise<void> => {
+  await openSettingsRow(app, 'Import');
+  await app.page.getByRole('button', {name: 'A Nuthatch export'}).click();
+};
+
+/** Copies a directory of the preview's phone to this machine. A name with a dot is a file. */
+export const copyDirectoryToDisk = async (
+  app: AppDriver,
+  sourcePath: string,
+  outputDirectory: string,
+): Promise<void> => {
+  fs.mkdirSync(outputDirectory, {recursive: true});
+  for (const name of await app.listFiles(sourcePath)) {
+    const outputPath = path.join(outputDirectory, name);
+    if (name.includes('.')) {
+      fs.writeFileSync(outputPath, await app.readFile(`${sourcePath}/${name}`));
+    } else {
+      await copyDirectoryToDisk(app, `${sourcePath}/${name}`, outputPath);
+    }
+  }
+};
