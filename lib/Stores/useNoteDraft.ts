@@ -24,12 +24,11 @@ export const useNoteDraft = (postId: string): NoteEditor => {
   const draft = useStore(getNoteDraftStore(vault), drafts => drafts[postId]);
   const save = useCallback(() => saveNoteDraft(vault, postId), [vault, postId]);
 
-  const draftText = draft?.text;
   useEffect(() => {
-    if (draftText !== undefined) {
+    if (draft?.status === 'typed') {
       return vault.clock.setTimer(save, SAVE_DELAY_MS);
     }
-  }, [vault, save, draftText]);
+  }, [vault, save, draft]);
 
   useEffect(() => {
     const unsubscribe = vault.appLifecycle.subscribe(save);

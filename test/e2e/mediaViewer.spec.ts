@@ -47,6 +47,7 @@ test.beforeEach(async ({app, page}) => {
   await page.getByRole('button', {name: 'Show as grid'}).click();
   await page.getByTestId('media-tile').first().click();
   await expect(page.getByRole('heading', {name: '1 of 2'})).toBeVisible();
+  await waitForStableLayout(page);
 });
 
 test('swiping moves through the items and on to the next post, which the caption opens', async ({

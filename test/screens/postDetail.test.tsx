@@ -143,6 +143,16 @@ test('a tag is removed with a tap in the sheet', async () => {
   expect(await screen.findByText('No tags yet')).toBeOnTheScreen();
 });
 
+test('Remove media leaves the post, ready to be archived again', async () => {
+  await renderPost(onePhoto);
+
+  await pressControl('More actions');
+  await pressControl(/^Remove media/);
+  await pressControl('Remove media');
+
+  expect(await screen.findByText('Archive media')).toBeOnTheScreen();
+});
+
 test('Delete does not ask about media when none is on the phone', async () => {
   await renderPost(valleyVideo, {shouldArchive: false});
 

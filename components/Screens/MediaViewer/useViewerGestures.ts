@@ -16,6 +16,8 @@ import {ANIMATION_DURATION_MS} from '../../../styles/metrics';
 
 const TIMING = {duration: ANIMATION_DURATION_MS};
 const DOUBLE_TAP_SCALE = 2.5;
+/** A pinch that ends below this returns to 1: the zoom would be invisible and still block swiping. */
+const MIN_ZOOMED_SCALE = 1.1;
 /** The limit of a pinch, as a multiple of the double-tap scale. */
 const MAX_SCALE_FACTOR = 2;
 /** A drag is assigned to one axis after this distance. */
@@ -140,7 +142,11 @@ export const useViewerGestures = (
       }
     })
     .onEnd(() => {
-      scheduleOnRN(setIsZoomed, scale.get() > 1);
+      if (scale.get() > 1 && scale.get() < MIN_ZOOMED_SCALE) {
+        toggleZoomAt(width / 2, height / 2);
+      } else {
+        scheduleOnRN(setIsZoomed, scale.get() > 1);
+      }
     });
 
   const pan = Gesture.Pan()

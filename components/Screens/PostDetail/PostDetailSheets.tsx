@@ -1,3 +1,4 @@
+import {faBroom} from '@fortawesome/free-solid-svg-icons/faBroom';
 import {faTag} from '@fortawesome/free-solid-svg-icons/faTag';
 import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
 import {useMemo, type ReactElement} from 'react';
@@ -8,10 +9,11 @@ import {ActionSheet, type SheetAction} from '../../Modals/ActionSheet';
 import {CollectionSheet} from '../../Modals/CollectionSheet';
 import {DeleteSheet} from '../../Modals/DeleteSheet';
 import {ExportSheet} from '../../Modals/ExportSheet';
+import {RemoveMediaSheet} from '../../Modals/RemoveMediaSheet';
 import {TagSheet} from '../../Modals/TagSheet';
 
 export type PostSheetName =
-  'more' | 'tags' | 'collections' | 'export' | 'delete';
+  'more' | 'tags' | 'collections' | 'export' | 'removeMedia' | 'delete';
 
 interface PostDetailSheetsProps {
   post: Post;
@@ -41,6 +43,18 @@ export const PostDetailSheets = ({
       onPress: () => filterByAuthor(post.authorHandle),
     });
   }
+  if (
+    post.queuedDownloads !== 'none' ||
+    post.media.some(item => item.status === 'done')
+  ) {
+    moreActions.push({
+      title: 'Remove media',
+      subtitle: 'Frees space and keeps the post',
+      icon: faBroom,
+      isDanger: true,
+      onPress: () => onSheetChange('removeMedia'),
+    });
+  }
 
   return (
     <>
@@ -57,6 +71,10 @@ export const PostDetailSheets = ({
         {...sheetProps}
       />
       <ExportSheet isVisible={sheetName === 'export'} {...sheetProps} />
+      <RemoveMediaSheet
+        isVisible={sheetName === 'removeMedia'}
+        {...sheetProps}
+      />
       <DeleteSheet
         isVisible={sheetName === 'delete'}
         onDeleted={onDeleted}

@@ -21,7 +21,7 @@ export const useNoteGuard = (postId: string): NoteGuard => {
   const navigation = useNavigation();
   const hasUnsavedDraft = useStore(
     getNoteDraftStore(vault),
-    drafts => drafts[postId]?.isSaved === false,
+    drafts => (drafts[postId]?.status ?? 'saved') !== 'saved',
   );
   const [blockedExit, setBlockedExit] = useState<{
     errorMessage: string;

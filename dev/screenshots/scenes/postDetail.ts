@@ -65,6 +65,8 @@ scene('post downloads', async ({app, page, capture}) => {
   await app.clearFaults();
   await app.waitForPostState(twoPhotos.statusId, 'archived');
 
+  // The daily snapshot can fall due while the phone is full.
+  app.allowError(/Not enough space to make a snapshot/);
   await app.setFreeBytes(10);
   await openPost(app, loopGif);
   await archiveButton.click();

@@ -5,7 +5,7 @@ import {setPostNote} from './postEdits';
 
 export interface NoteDraft {
   text: string;
-  isSaved: boolean;
+  status: 'typed' | 'saved' | 'failed';
   /** Why the last write failed. It stays until a write succeeds. */
   errorMessage: string | null;
 }
@@ -28,7 +28,7 @@ export const setNoteDraftText = (
 ): void =>
   setDraft(vault, postId, {
     text,
-    isSaved: false,
+    status: 'typed',
     errorMessage: getDraft(vault, postId)?.errorMessage ?? null,
   });
 
@@ -57,7 +57,7 @@ export const saveNoteDraft = async (
   postId: string,
 ): Promise<string | null> => {
   const draft = getDraft(vault, postId);
-  if (!draft || draft.isSaved) {
+  if (!draft || draft.status === 'saved') {
     return null;
   }
   const errorMessage = await writeNote(vault, postId, draft.text);
@@ -68,7 +68,7 @@ export const saveNoteDraft = async (
   if (latestDraft) {
     setDraft(vault, postId, {
       text: draft.text,
-      isSaved: errorMessage === null,
+      status: errorMessage === null ? 'saved' : 'failed',
       errorMessage,
     });
   }
@@ -81,7 +81,7 @@ export const closeNoteDraft = async (
   postId: string,
 ): Promise<void> => {
   await saveNoteDraft(vault, postId);
-  if (getDraft(vault, postId)?.isSaved) {
+  if (getDraft(vault, postId)?.status === 'saved') {
     discardNoteDraft(vault, postId);
   }
 };

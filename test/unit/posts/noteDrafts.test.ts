@@ -44,7 +44,7 @@ test('closing keeps a draft whose write fails', async () => {
 
   expect(getDraft(vault)).toEqual({
     text: 'Unsaved',
-    isSaved: false,
+    status: 'failed',
     errorMessage: "Couldn't save this note. Try again.",
   });
   expect(vault.loggedErrors.splice(0)).toHaveLength(1);
