@@ -1,3 +1,4 @@
+import {ContentLevel} from '../../../types/content';
 import type {SqlExecutor} from '../database';
 import type {PostSet} from '../postSet';
 
@@ -31,3 +32,22 @@ export const excludeQueuedPosts = (posts: PostSet): PostSet => ({
           WHERE job.kind = 'media'`,
   parameters: posts.parameters,
 });
+
+/** One scan in storage order is several times faster than a lookup of each id of a large set. */
+const filterPosts = (posts: PostSet, condition: string): PostSet => ({
+  sql: `SELECT id FROM main.posts NOT INDEXED WHERE (${condition}) AND +id IN (${posts.sql})`,
+  parameters: posts.parameters,
+});
+
+export const filterUnfetchedPosts = (posts: PostSet): PostSet =>
+  filterPosts(posts, `fetchOutcome <> 'fetched'`);
+
+export const filterTruncatedPosts = (posts: PostSet): PostSet =>
+  filterPosts(posts, `contentLevel = ${ContentLevel.truncated}`);
+
+export const filterPostsLackingImages = (posts: PostSet): PostSet =>
+  filterPosts(
+    posts,
+    `(avatarUrl IS NOT NULL AND avatarPath IS NULL)
+     OR id IN (SELECT postId FROM main.media_items WHERE thumbnailUrl IS NOT NULL AND thumbnailPath IS NULL)`,
+  );

@@ -4,7 +4,7 @@ import type {SqlExecutor} from '../database';
 import type {PostSet} from '../postSet';
 
 /** Where Repair found a trace of a post. */
-export type PostEvidence = 'mediaFile' | 'postFile';
+type PostEvidence = 'mediaFile' | 'postFile';
 
 /**
  * The posts that Repair restores. Only a media file that was kept on purpose outweighs a tombstone.

@@ -130,7 +130,7 @@ export const selectAvatarUrls = async (
   posts: PostSet,
 ): Promise<string[]> => {
   const rows = await executor.query<{avatarUrl: string}>(
-    `SELECT DISTINCT avatarUrl FROM main.posts WHERE +avatarUrl IS NOT NULL AND id IN (${posts.sql})`,
+    `SELECT DISTINCT avatarUrl FROM main.posts NOT INDEXED WHERE avatarUrl IS NOT NULL AND +id IN (${posts.sql})`,
     posts.parameters,
   );
   return rows.map(row => row.avatarUrl);

@@ -11,7 +11,7 @@ import type {ProgressOptions} from './progress';
 import {requireFreeSpace} from './snapshotErrors';
 
 /** A snapshot's two directories: one in the cloud or in a picked directory, and one in the app. */
-export interface SnapshotTransfer extends ProgressOptions {
+interface SnapshotTransfer extends ProgressOptions {
   externalDirectory: ExternalDirectory;
   relativePath: string;
   localDirectory: string;

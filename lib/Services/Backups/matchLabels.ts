@@ -1,7 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 import type {Label, LabelChanges} from '../../Database/Backups/restoreLabels';
 
-export interface LabelSides {
+interface LabelSides {
   localLabels: readonly Label[];
   /** The labels of the snapshot that are to be restored. */
   snapshotLabels: readonly Label[];

@@ -9,7 +9,10 @@ import type {
 import {createPlannedPostSet} from '../../Database/Backups/restorePlan';
 import {enqueueRefetchJobs} from '../../Database/fetchJobs';
 import {ALL_POSTS} from '../../Database/postSet';
-import {selectMissingMediaCount} from '../../Database/Repair/incompletePosts';
+import {
+  filterTruncatedPosts,
+  selectMissingMediaCount,
+} from '../../Database/Repair/incompletePosts';
 import {UserError} from '../../Helpers/userError';
 import {purgeDeletedPosts} from '../Posts/purgePosts';
 import {requestPostFileBackfill} from '../Repair/postFileBackfill';
@@ -51,10 +54,14 @@ const commitRestore = (
     await applyRestorePlan(vault, transaction, plan);
     onProgress?.(0.5);
     await reconcilePosts(vault, transaction, ALL_POSTS);
-    await enqueueRefetchJobs(transaction, createPlannedPostSet(['add']), {
-      priority: JobPriority.refetch,
-      isWifiOnly: true,
-    });
+    await enqueueRefetchJobs(
+      transaction,
+      filterTruncatedPosts(createPlannedPostSet(['add'])),
+      {
+        priority: JobPriority.refetch,
+        isWifiOnly: true,
+      },
+    );
     return {
       ...plan.counts,
       missingCount: await selectMissingMediaCount(transaction),

@@ -42,6 +42,8 @@ export const rethrowAsUserError =
       : new UserError(message, {cause: error});
   };
 
+export class InsufficientSpaceError extends UserError {}
+
 /** Left free, so that the vault can still commit. */
 const RESERVED_BYTES = 10 * 1024 * 1024;
 
@@ -54,7 +56,7 @@ export const requireFreeSpace = async (
   const lackingBytes =
     requiredBytes + RESERVED_BYTES - (await fileSystem.getFreeBytes());
   if (lackingBytes > 0) {
-    throw new UserError(
+    throw new InsufficientSpaceError(
       `Not enough space to ${purpose}. Free ${formatBytes(lackingBytes)} on this phone and try again.`,
     );
   }

@@ -57,7 +57,13 @@ export const startPostFileBackfill = (vault: Vault): BackgroundTask => {
     runStep: async () => {
       if (isRequested) {
         isRequested = false;
-        const names = await vault.fileSystem.listNames(vault.directories.posts);
+        const names = await vault.fileSystem
+          .listNames(vault.directories.posts)
+          .catch(error => {
+            // The worker's retry needs the request.
+            isRequested = true;
+            throw error;
+          });
         pass = {presentNames: new Set(names), lastPostId: ''};
       }
       if (pass && !(await writeNextBatch(vault, pass))) {

@@ -4,7 +4,11 @@ import {enqueueDownloadJobs} from '../../Database/downloadJobs';
 import {enqueueFetchJobs} from '../../Database/fetchJobs';
 import type {PostSet} from '../../Database/postSet';
 import {refreshPostStates} from '../../Database/postStates';
-import {excludeQueuedPosts} from '../../Database/Repair/incompletePosts';
+import {
+  excludeQueuedPosts,
+  filterPostsLackingImages,
+  filterUnfetchedPosts,
+} from '../../Database/Repair/incompletePosts';
 import {
   connectMediaFiles,
   createFileTables,
@@ -155,16 +159,23 @@ export const reconcilePosts = async (
     options,
   );
   await refreshPostStates(transaction, posts);
-  const unqueuedPosts = excludeQueuedPosts(posts);
   const priority = JobPriority.bulk;
   // A fetch starts the downloads of its post's media, for which the user did not ask just now.
-  await enqueueFetchJobs(transaction, unqueuedPosts, {
-    priority,
-    isWifiOnly: true,
-  });
-  await enqueueDownloadJobs(transaction, unqueuedPosts, {
-    priority,
-    isWifiOnly: false,
-  });
+  await enqueueFetchJobs(
+    transaction,
+    excludeQueuedPosts(filterUnfetchedPosts(posts)),
+    {
+      priority,
+      isWifiOnly: true,
+    },
+  );
+  await enqueueDownloadJobs(
+    transaction,
+    excludeQueuedPosts(filterPostsLackingImages(posts)),
+    {
+      priority,
+      isWifiOnly: false,
+    },
+  );
   return reconnectedCount;
 };

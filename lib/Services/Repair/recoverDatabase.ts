@@ -9,7 +9,6 @@ import {
 } from '../../Database/Backups/sqliteErrors';
 import {openDatabase, type Database} from '../../Database/database';
 import {getSchemaVersion} from '../../Database/migrations';
-import {UserError} from '../../Helpers/userError';
 import type {BackupContext} from '../Backups/backupContext';
 import {renewInstallationId} from '../Backups/installation';
 import {loadSnapshot} from '../Backups/loadSnapshot';
@@ -21,12 +20,10 @@ import {
 import {ignoreRefusal} from '../Backups/snapshotErrors';
 import type {Vault} from '../Vault/vault';
 import {hasMarker, removeMarker, writeMarker} from './recoveryMarkers';
+import {NewerDatabaseError} from './startupErrors';
 
 export type OpenContext = Omit<BackupContext, 'database'> &
   Pick<Vault, 'databaseDriver' | 'logError'> & {databaseName: string};
-
-const NEWER_VERSION_MESSAGE =
-  'This vault was last opened by a newer version of Nuthatch. Update the app to open it. Nothing was changed.';
 
 /** For `catch`: maps corruption to null. Any other error may be transient, and is rethrown. */
 const ignoreCorruption = (error: unknown): null => {
@@ -47,7 +44,7 @@ const checkDatabase = async (context: BackupContext): Promise<boolean> => {
   const {database, fileSystem, migrations} = context;
   const schemaVersion = await getSchemaVersion(database);
   if (schemaVersion > migrations.length) {
-    throw new UserError(NEWER_VERSION_MESSAGE);
+    throw new NewerDatabaseError();
   }
   const isVersioned = schemaVersion > 0;
   if ((await hasTables(database)) !== isVersioned) {

@@ -1,7 +1,6 @@
 import {isCorruptionError} from '../../Database/Backups/sqliteErrors';
 import type {Database} from '../../Database/database';
 import {getSchemaVersion, migrateDatabase} from '../../Database/migrations';
-import {UserError} from '../../Helpers/userError';
 import type {BackupContext} from '../Backups/backupContext';
 import {TEMPORARY_DATABASE_NAME} from '../Backups/loadSnapshot';
 import {
@@ -13,15 +12,7 @@ import {verifyParts} from '../Backups/manifest';
 import {ignoreRefusal} from '../Backups/snapshotErrors';
 import {openOrRecoverDatabase, type OpenContext} from './recoverDatabase';
 import {writeMarker} from './recoveryMarkers';
-
-class MigrationFailure extends UserError {
-  constructor(cause: unknown) {
-    super(
-      "Nuthatch couldn't update your vault for this version. Your posts are safe, exactly as they were before the update. Try again, or install the next update.",
-      {cause},
-    );
-  }
-}
+import {MigrationFailure} from './startupErrors';
 
 /** The vault cannot change between two attempts, so a retry reuses the first attempt's snapshot. */
 const ensureMigrationSnapshot = async (
