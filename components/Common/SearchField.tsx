@@ -10,8 +10,9 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 
 interface SearchFieldProps {
-  /** The accessible name and the placeholder. */
+  /** The accessible name, and the default placeholder. */
   label: string;
+  placeholder?: string;
   value: string;
   onChangeText(text: string): void;
   style?: StyleProp<ViewStyle>;
@@ -19,6 +20,7 @@ interface SearchFieldProps {
 
 export const SearchField = ({
   label,
+  placeholder = label,
   value,
   onChangeText,
   style,
@@ -31,7 +33,7 @@ export const SearchField = ({
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -1,16 +1,12 @@
 import type {AppDriver} from './appDriver';
+import {openRepair} from './backups';
 
 /** Removes every media file, lets Repair find that out, and follows its link to the missing media. */
 export const openMissingMedia = async (app: AppDriver): Promise<void> => {
   for (const name of await app.listFiles('/app/data/media')) {
     await app.removeFile(`/app/data/media/${name}`);
   }
-  await app.openTab('Settings');
-  for (const name of [
-    /^Repair My Vault/,
-    /^Start repair/,
-    /^See missing media/,
-  ]) {
-    await app.page.getByRole('button', {name}).click();
-  }
+  await openRepair(app);
+  await app.page.getByRole('button', {name: 'Start repair'}).click();
+  await app.page.getByRole('button', {name: /^See missing media/}).click();
 };

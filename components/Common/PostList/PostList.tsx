@@ -103,7 +103,7 @@ export const PostList = ({
 
   return (
     <FlashList
-      key={`${columnCount}-${mountCount}`}
+      key={`${isGrid}-${mountCount}`}
       ref={listRef}
       testID="post-list"
       data={keys}

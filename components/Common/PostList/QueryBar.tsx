@@ -2,7 +2,7 @@ import {faArrowDownWideShort} from '@fortawesome/free-solid-svg-icons/faArrowDow
 import {faArrowUpShortWide} from '@fortawesome/free-solid-svg-icons/faArrowUpShortWide';
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import {useState, type ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   countActiveFilters,
   SORT_FIELD_LABELS,
@@ -19,6 +19,9 @@ import {FilterChips} from './FilterChips';
 import {usePostListControls} from './postListContext';
 import {useIsLandscape} from './useIsLandscape';
 
+/** In points at a font scale of 1. */
+const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 360;
+
 /** The search field, the filters and the sort of a list. */
 export const QueryBar = (): ReactElement => {
   const {queryStore} = usePostListControls();
@@ -28,7 +31,10 @@ export const QueryBar = (): ReactElement => {
   const closeSheet = (): void => setOpenSheet(null);
   const setFilter = (nextFilter: PostFilter): void =>
     queryStore.setState({filter: nextFilter});
+  const {width, fontScale} = useWindowDimensions();
   const isLandscape = useIsLandscape();
+  const isFieldNarrow =
+    isLandscape || width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER;
   const filterCount = countActiveFilters(filter);
 
   return (
@@ -37,6 +43,7 @@ export const QueryBar = (): ReactElement => {
         style={[styles.searchRow, isLandscape && styles.landscapeSearchRow]}>
         <SearchField
           label="Search text, authors and tags"
+          placeholder={isFieldNarrow ? 'Search posts' : undefined}
           value={searchText}
           onChangeText={text => queryStore.setState({searchText: text})}
           style={styles.searchField}

@@ -71,3 +71,27 @@ scene('missing media list', async ({app, page, capture}) => {
   await expect(page.getByText('No missing media')).toBeVisible();
   await capture('missing-media-list-empty');
 });
+
+scene('collections and tags unavailable', async ({app, page, capture}) => {
+  const fault = {
+    method: 'database.execute',
+    argumentPattern: 'FROM (collections|tags)',
+  } as const;
+  app.allowError(/Injected fault/);
+  await app.injectFault({...fault, behavior: 'hang'});
+  await getButton(page, 'Collections').click();
+  await capture('collections-loading');
+  await app.clearFaults();
+  await getButton(page, 'Back').click();
+
+  await app.injectFault({...fault, behavior: 'fail'});
+  await getButton(page, 'Collections').click();
+  await expect(page.getByText("Couldn't load your collections")).toBeVisible();
+  await capture('collections-error');
+  await getButton(page, 'Back').click();
+
+  await app.openTab('Settings');
+  await page.getByRole('button', {name: /^Tags/}).click();
+  await expect(page.getByText("Couldn't load your tags")).toBeVisible();
+  await capture('tags-error');
+});

@@ -144,6 +144,19 @@ scene('vault extreme content', async ({app, page, capture}) => {
   await capture('vault-extreme-shapes');
 });
 
+scene('vault unreadable post', async ({app, page, capture}) => {
+  const {textOnly, onePhoto} = SAMPLE_POSTS;
+  app.allowError(/TypeError|is not a function/);
+  await app.loadPosts([textOnly, onePhoto]);
+  await app.executeSql(
+    `UPDATE posts SET text = '', article = '{"title": {}}' WHERE id = ?`,
+    [onePhoto.statusId],
+  );
+  await app.relaunch();
+  await expect(page.getByText("Couldn't show this post")).toBeVisible();
+  await capture('vault-unreadable-post');
+});
+
 scene('vault palettes', async ({app, page, capture}) => {
   await app.loadSampleVault();
   for (const paletteId of PALETTE_IDS) {
