@@ -1,12 +1,8 @@
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
-import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {formatCount, formatNumber} from '../../../lib/Helpers/formatting';
 import type {RepairSummary} from '../../../types/snapshot';
 import {CountTiles} from '../../Common/CountTiles';
-import {Row} from '../../Common/Row';
-import {RowGroup} from '../../Common/RowGroup';
 import {useAnnouncement} from '../../Common/useAnnouncement';
 import {RepairHeading} from './RepairHeading';
 
@@ -17,7 +13,6 @@ interface RepairResultProps {
 export const RepairResult = ({
   summary: {restoredCount, reconnectedCount, missingCount},
 }: RepairResultProps): ReactElement => {
-  const navigation = useNavigation();
   const sentence = [
     `${formatCount(restoredCount, 'entry', 'entries')} restored`,
     `${formatCount(reconnectedCount, 'media file')} reconnected`,
@@ -41,17 +36,6 @@ export const RepairResult = ({
           {label: 'Missing', count: missingCount, tone: 'warning'},
         ]}
       />
-      {missingCount > 0 && (
-        <RowGroup>
-          <Row
-            icon={faLinkSlash}
-            iconTint="warning"
-            title="See missing media"
-            subtitle="Download it again while X still has it"
-            onPress={() => navigation.navigate('MissingMedia')}
-          />
-        </RowGroup>
-      )}
     </>
   );
 };

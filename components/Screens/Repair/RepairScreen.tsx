@@ -1,4 +1,5 @@
 import {faWrench} from '@fortawesome/free-solid-svg-icons/faWrench';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {repairVault} from '../../../lib/Services/Repair/repairVault';
 import {useOperation} from '../../../lib/Stores/useOperation';
@@ -16,6 +17,7 @@ import {RepairSteps} from './RepairSteps';
 
 export const RepairScreen = (): ReactElement => {
   const vault = useVault();
+  const navigation = useNavigation();
   const {searchVault} = useVaultFilters();
   const {state, start} = useOperation<number, RepairSummary>(
     "Couldn't finish the repair. Nothing was lost. Try again.",
@@ -47,7 +49,14 @@ export const RepairScreen = (): ReactElement => {
       case 'succeeded':
         return (
           <>
-            <Button label="Go to Vault" onPress={() => searchVault('')} />
+            {state.result.missingCount > 0 ? (
+              <Button
+                label="See missing media"
+                onPress={() => navigation.navigate('MissingMedia')}
+              />
+            ) : (
+              <Button label="Go to Vault" onPress={() => searchVault('')} />
+            )}
             <Button label="Scan again" variant="quiet" onPress={startRepair} />
           </>
         );

@@ -23,6 +23,8 @@ const waitForText = (page: Page, text: string | RegExp): Promise<void> =>
   expect(page.getByText(text).last()).toBeVisible();
 
 scene('backups', async ({app, page, capture}) => {
+  // In a slow run, the daily snapshot meets the full disk too.
+  app.allowError(/Not enough space/);
   await app.loadPosts([onePhoto, textOnly]);
   await openBackups(app);
   await waitForText(page, 'Create one now');
@@ -70,6 +72,8 @@ scene('backups', async ({app, page, capture}) => {
 });
 
 scene('restore', async ({app, page, capture}) => {
+  // In a slow run, the daily snapshot meets an injected fault too.
+  app.allowError(/Injected fault/);
   await app.loadPosts([onePhoto, twoPhotos, textOnly]);
   await openBackups(app);
   await createSnapshot(page);
