@@ -6,7 +6,7 @@ import type {Tone} from '../../styles/tones';
 import {AppText} from './AppText';
 import {Card} from './Card';
 
-/** Three tiles fit a 320-point screen, and each fits `250,000`. */
+/** Three tiles fit a 320-point screen. */
 const MIN_TILE_WIDTH = 90;
 
 interface CountTilesProps {

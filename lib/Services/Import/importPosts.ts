@@ -14,8 +14,8 @@ import {getCurrentTimestamp, type Vault} from '../Vault/vault';
 import {setImportPaused} from './importProgress';
 import {writeImportBatch} from './writeImportBatch';
 
-/** Small, because every query waits while a batch is written. */
-const BATCH_SIZE = 250;
+/** Every query waits while a batch is written, but each commit rewrites pages of every index. */
+const BATCH_SIZE = 1000;
 
 export type ImportStep =
   {kind: 'snapshot'; fraction: number} | {kind: 'posts'; writtenCount: number};

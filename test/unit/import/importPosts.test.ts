@@ -28,8 +28,8 @@ import {
 const {onePhoto, specExample} = SAMPLE_POSTS;
 const EPOCH = '1970-01-01T00:00:00.000Z';
 const MANY_IDS = Array.from(
-  {length: 600},
-  (_, index) => `${((index * 7) % 600) + 1}`,
+  {length: 1500},
+  (_, index) => `${((index * 7) % 1500) + 1}`,
 );
 
 const listVault = (vault, searchText = '') =>
@@ -57,7 +57,7 @@ test('an interrupted import keeps its committed batch', async () => {
 
   await importUntilSecondBatch(vault, await parseLinks(MANY_IDS));
 
-  expect(await listVault(await vault.relaunch())).toEqual(MANY_IDS.slice(350));
+  expect(await listVault(await vault.relaunch())).toEqual(MANY_IDS.slice(500));
 });
 
 test("a rerun completes an interrupted import in the file's order", async () => {
