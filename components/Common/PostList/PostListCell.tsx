@@ -76,6 +76,7 @@ const UnreadablePost = ({post}: {post: Post}): ReactElement => {
         tint="warning"
         title="Couldn't show this post"
         message={formatUrl(post.url)}
+        messageLineCount={1}
         action={{label: 'Open original', onPress: openOriginal.run}}
       />
     </View>
