@@ -7,6 +7,9 @@ import {getButton} from './postLists';
 /** The export inside the directory that the preview's picker returns. */
 export const EXPORT_PATH = '/external/Documents/Nuthatch vault';
 
+/** The browser's file system takes long over each of an export's files. */
+export const EXPORT_TIMEOUT_MS = 45_000;
+
 /** The tab bar must be on screen. */
 export const openSettingsRow = async (
   app: AppDriver,
@@ -20,7 +23,7 @@ export const exportWholeVault = async (app: AppDriver): Promise<void> => {
   await openSettingsRow(app, 'Export vault');
   await getButton(app.page, 'Choose a folder').click();
   await expect(app.page.getByText('Export finished')).toBeVisible({
-    timeout: 30_000,
+    timeout: EXPORT_TIMEOUT_MS,
   });
 };
 

@@ -85,7 +85,7 @@ export const ExportImportSheet = ({
         <CountTiles
           tiles={[
             {label: 'Posts added', count: addedCount, tone: 'success'},
-            {label: 'Posts updated', count: changedCount},
+            {label: 'Updated', count: changedCount},
             {label: 'Media files', count: copiedCount},
           ]}
         />

@@ -22,12 +22,13 @@ scene('storage', async ({app, page, capture}) => {
 scene('storage leftovers', async ({app, page, capture}) => {
   const {valleyVideo, onePhoto} = SAMPLE_POSTS;
   await app.loadPosts([valleyVideo, onePhoto]);
+  await app.close();
   await app.executeSql(
     `UPDATE posts SET deleted = 1, deletionId = 'scene', isMediaKept = 1 WHERE id = ?`,
     [valleyVideo.statusId],
   );
   await app.executeSql(`VACUUM INTO '/corrupt-scene.sqlite'`);
-  await app.relaunch();
+  await app.launch();
   await openSettingsRow(app, 'Storage used');
   const keptRow = page.getByRole('button', {name: 'Media from deleted posts'});
   await keptRow.waitFor();

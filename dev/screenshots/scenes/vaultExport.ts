@@ -3,6 +3,7 @@ import {getButton} from '../../automation/postLists';
 import {
   copyDirectoryToDisk,
   EXPORT_PATH,
+  EXPORT_TIMEOUT_MS,
   exportWholeVault,
   openSettingsRow,
   pickExportToImport,
@@ -29,12 +30,14 @@ scene('vault export', async ({app, page, capture}) => {
   } as const;
   await app.injectFault({...fault, behavior: 'fail'});
   await getButton(page, 'Choose a folder').click();
-  await page.getByText('Not exported').waitFor();
+  await page.getByText('Not exported').waitFor({timeout: EXPORT_TIMEOUT_MS});
   await capture('vault-export-failed');
   await app.clearFaults();
   await app.injectFault({...fault, behavior: 'hang'});
   await getButton(page, 'Choose a folder').click();
-  await page.getByText('Writing the pages').waitFor();
+  await page
+    .getByText('Writing the pages')
+    .waitFor({timeout: EXPORT_TIMEOUT_MS});
   await capture('vault-export-progress');
   await getButton(page, 'Back').click();
   await capture('vault-export-leaving');
