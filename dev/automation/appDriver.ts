@@ -60,6 +60,14 @@ export class AppDriver extends DeviceDriver {
     await this.page.getByRole('tab', {name, exact: true}).click();
   }
 
+  /** The tab bar must be on screen. */
+  async openSettingsRow(title: string): Promise<void> {
+    await this.openTab('Settings');
+    await this.page
+      .getByRole('button', {name: new RegExp(`^${title}`)})
+      .click();
+  }
+
   /** Types `text` on the Add screen and taps Save. The tab bar must be on screen. */
   async saveLink(text: string): Promise<void> {
     await this.openTab('Add');

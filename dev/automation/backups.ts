@@ -5,17 +5,6 @@ import {getButton} from './postLists';
 export const SNAPSHOTS_DIRECTORY = '/app/data/snapshots';
 export const CLOUD_SNAPSHOTS_DIRECTORY = '/external/Cloud/Nuthatch Snapshots';
 
-const openSettingsRow = async (app: AppDriver, name: RegExp): Promise<void> => {
-  await app.openTab('Settings');
-  await app.page.getByRole('button', {name}).click();
-};
-
-export const openBackups = (app: AppDriver): Promise<void> =>
-  openSettingsRow(app, /^Backups/);
-
-export const openRepair = (app: AppDriver): Promise<void> =>
-  openSettingsRow(app, /^Repair My Vault/);
-
 export const getManualSnapshots = (page: Page): Locator =>
   page.getByRole('button', {name: /· Manual/});
 

@@ -1,12 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 import {SAMPLE_LOGIN} from '../samples/sampleSession';
-import type {AppDriver} from './appDriver';
 import {getButton} from './postLists';
-
-export const openConnectX = async (app: AppDriver): Promise<void> => {
-  await app.openTab('Settings');
-  await app.page.getByRole('button', {name: 'Connect X'}).click();
-};
 
 /** Signs in with the test login. The Connect X screen must be on top. */
 export const signInToX = async (page: Page): Promise<void> => {

@@ -10,17 +10,8 @@ export const EXPORT_PATH = '/external/Documents/Nuthatch vault';
 /** The browser's file system takes long over each of an export's files. */
 export const EXPORT_TIMEOUT_MS = 45_000;
 
-/** The tab bar must be on screen. */
-export const openSettingsRow = async (
-  app: AppDriver,
-  title: 'Storage used' | 'Export vault' | 'Import',
-): Promise<void> => {
-  await app.openTab('Settings');
-  await app.page.getByRole('button', {name: new RegExp(`^${title}`)}).click();
-};
-
 export const exportWholeVault = async (app: AppDriver): Promise<void> => {
-  await openSettingsRow(app, 'Export vault');
+  await app.openSettingsRow('Export vault');
   await getButton(app.page, 'Choose a folder').click();
   await expect(app.page.getByText('Export finished')).toBeVisible({
     timeout: EXPORT_TIMEOUT_MS,
@@ -28,7 +19,7 @@ export const exportWholeVault = async (app: AppDriver): Promise<void> => {
 };
 
 export const pickExportToImport = async (app: AppDriver): Promise<void> => {
-  await openSettingsRow(app, 'Import');
+  await app.openSettingsRow('Import');
   await app.page.getByRole('button', {name: 'A Nuthatch export'}).click();
 };
 

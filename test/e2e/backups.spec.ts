@@ -5,7 +5,6 @@ import {
   getManualSnapshots,
   getPartPath,
   getSyncSwitch,
-  openBackups,
   SNAPSHOTS_DIRECTORY,
   startRestore,
   turnOnSync,
@@ -28,7 +27,7 @@ const deletePost = async (app: AppDriver, sample) => {
 
 const startWithSnapshot = async (app: AppDriver, samples) => {
   await app.loadPosts(samples);
-  await openBackups(app);
+  await app.openSettingsRow('Backups');
   await createSnapshot(app.page);
 };
 
@@ -43,7 +42,7 @@ test('acceptance check 9: Overwrite brings back deleted posts and keeps a newer 
   await app.saveLink(onePhoto.url);
   await app.waitForPostState(onePhoto.statusId, 'archived');
   await getButton(page, 'Back').click();
-  await openBackups(app);
+  await app.openSettingsRow('Backups');
 
   await startRestore(page, 'Overwrite');
 
@@ -87,7 +86,7 @@ test('an unreachable cloud shows on the toggle, and the next launch uploads', as
   await expect(getManualSnapshots(page)).toContainText(/On this phone$/);
   await app.clearFaults();
   await app.relaunch();
-  await openBackups(app);
+  await app.openSettingsRow('Backups');
 
   await expect(getManualSnapshots(page)).toContainText('and in the cloud');
 });

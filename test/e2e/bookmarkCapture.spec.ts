@@ -1,6 +1,6 @@
 import {expect, test} from '../../dev/automation/fixtures';
 import {getButton} from '../../dev/automation/postLists';
-import {openConnectX, signInToX} from '../../dev/automation/signIn';
+import {signInToX} from '../../dev/automation/signIn';
 
 const scrollBookmarksToEnd = page =>
   page
@@ -10,7 +10,7 @@ const scrollBookmarksToEnd = page =>
     .evaluate(article => article.scrollIntoView());
 
 test.beforeEach(async ({app, page}) => {
-  await openConnectX(app);
+  await app.openSettingsRow('Connect X');
   await signInToX(page);
   await getButton(page, 'Import your bookmarks').click();
   await expect(getButton(page, 'Continue with 6 posts')).toBeVisible();

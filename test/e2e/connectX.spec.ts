@@ -1,6 +1,6 @@
 import {expect, test} from '../../dev/automation/fixtures';
 import {getButton, getCards} from '../../dev/automation/postLists';
-import {openConnectX, signInToX} from '../../dev/automation/signIn';
+import {signInToX} from '../../dev/automation/signIn';
 import {SAMPLE_POSTS} from '../../dev/samples/samplePosts';
 
 const {needsSignIn, needsWebView} = SAMPLE_POSTS;
@@ -21,7 +21,7 @@ test('a post that needs sign-in is archived after connecting, and the sign-in su
   await app.waitForPostState(needsSignIn.statusId, 'archived');
   await app.relaunch();
 
-  await openConnectX(app);
+  await app.openSettingsRow('Connect X');
   await expect(
     page.getByRole('heading', {name: 'Connected', exact: true}),
   ).toBeVisible();
@@ -32,7 +32,7 @@ test('Retry all also reads a post that only the hidden web view can reach', asyn
   page,
 }) => {
   await app.loadPosts([needsSignIn, needsWebView]);
-  await openConnectX(app);
+  await app.openSettingsRow('Connect X');
   await signInToX(page);
 
   await getButton(page, 'Retry all').click();
@@ -43,7 +43,7 @@ test('Retry all also reads a post that only the hidden web view can reach', asyn
 
 test('the sign-in page does not leave X', async ({app, page}) => {
   await app.launch();
-  await openConnectX(app);
+  await app.openSettingsRow('Connect X');
   await getButton(page, 'Sign in to X').click();
 
   await page
@@ -56,7 +56,7 @@ test('the sign-in page does not leave X', async ({app, page}) => {
 
 test('Disconnect removes the cookies of the web view', async ({app, page}) => {
   await app.launch();
-  await openConnectX(app);
+  await app.openSettingsRow('Connect X');
   await signInToX(page);
 
   await getButton(page, 'Disconnect').click();
@@ -70,7 +70,7 @@ test('Disconnect removes the cookies of the web view', async ({app, page}) => {
 
 test('a session that X has revoked shows as expired', async ({app, page}) => {
   await app.launch();
-  await openConnectX(app);
+  await app.openSettingsRow('Connect X');
   await signInToX(page);
   await getButton(page, 'Back').click();
   await page.evaluate(() => {

@@ -1,8 +1,6 @@
 import type {AppDriver} from '../../dev/automation/appDriver';
 import {
   createSnapshot,
-  openBackups,
-  openRepair,
   removeDatabase,
   removeMediaFile,
   removePostRows,
@@ -17,7 +15,7 @@ const {onePhoto, textOnly} = SAMPLE_POSTS;
 test.use({isAppLaunched: false});
 
 const runRepair = async (app: AppDriver) => {
-  await openRepair(app);
+  await app.openSettingsRow('Repair My Vault');
   await getButton(app.page, 'Start repair').click();
 };
 
@@ -45,7 +43,7 @@ test('acceptance check 10: Repair restores a lost post and reconnects its media'
   page,
 }) => {
   await app.loadPosts([onePhoto]);
-  await openBackups(app);
+  await app.openSettingsRow('Backups');
   await createSnapshot(page);
 
   await expectRepairOfLostPost(app);

@@ -1,6 +1,5 @@
 import {expect, test} from '../../dev/automation/fixtures';
 import {getButton} from '../../dev/automation/postLists';
-import {openSettingsRow} from '../../dev/automation/vaultExport';
 import {SAMPLE_POSTS} from '../../dev/samples/samplePosts';
 
 const {valleyVideo, onePhoto, loopGif} = SAMPLE_POSTS;
@@ -12,7 +11,7 @@ test('Remove media for a selection frees its files after a warning', async ({
   page,
 }) => {
   await app.loadPosts([valleyVideo, onePhoto, loopGif]);
-  await openSettingsRow(app, 'Storage used');
+  await app.openSettingsRow('Storage used');
   const dialog = page.getByRole('dialog');
 
   await getButton(page, 'Select').click();
@@ -34,7 +33,7 @@ test('the media kept from a deleted post is listed and can be removed', async ({
   page,
 }) => {
   await app.loadPosts([valleyVideo]);
-  await openSettingsRow(app, 'Storage used');
+  await app.openSettingsRow('Storage used');
   await page.getByTestId('large-post').click();
   await getButton(page, 'Delete').click();
   await page.getByRole('radio', {name: 'Keep the media'}).click();

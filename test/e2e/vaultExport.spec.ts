@@ -5,7 +5,6 @@ import {
   copyDirectoryToDisk,
   EXPORT_PATH,
   exportWholeVault,
-  openSettingsRow,
   pickExportToImport,
 } from '../../dev/automation/vaultExport';
 import {SAMPLE_POSTS} from '../../dev/samples/samplePosts';
@@ -70,7 +69,7 @@ test('a cancelled export is not offered for import', async ({app, page}) => {
     behavior: 'hang',
     argumentPattern: 'part-00001',
   });
-  await openSettingsRow(app, 'Export vault');
+  await app.openSettingsRow('Export vault');
   await getButton(page, 'Choose a folder').click();
 
   await getButton(page, 'Cancel').click();

@@ -5,7 +5,6 @@ import {
   getManualSnapshots,
   getPartPath,
   getSyncSwitch,
-  openBackups,
   removePostRows,
   SNAPSHOTS_DIRECTORY,
   startRestore,
@@ -26,7 +25,7 @@ scene('backups', async ({app, page, capture}) => {
   // In a slow run, the daily snapshot meets the full disk too.
   app.allowError(/Not enough space/);
   await app.loadPosts([onePhoto, textOnly]);
-  await openBackups(app);
+  await app.openSettingsRow('Backups');
   await waitForText(page, 'Create one now');
   await capture('backups-empty');
 
@@ -55,13 +54,13 @@ scene('backups', async ({app, page, capture}) => {
     standIns.cloudDrive.isAvailable = false;
   });
   await app.relaunch();
-  await openBackups(app);
+  await app.openSettingsRow('Backups');
   await expect(getSyncSwitch(page)).toContainText("couldn't sync");
   await capture('backups-sync-error');
 
   await app.writeFile(await getPartPath(app, SNAPSHOTS_DIRECTORY), '[');
   await getButton(page, 'Back').click();
-  await openBackups(app);
+  await app.openSettingsRow('Backups');
   await getManualSnapshots(page).click();
   await waitForText(page, 'This snapshot is damaged');
   await capture('backups-damaged');
@@ -75,14 +74,14 @@ scene('restore', async ({app, page, capture}) => {
   // In a slow run, the daily snapshot meets an injected fault too.
   app.allowError(/Injected fault/);
   await app.loadPosts([onePhoto, twoPhotos, textOnly]);
-  await openBackups(app);
+  await app.openSettingsRow('Backups');
   await createSnapshot(page);
   await removePostRows(app, textOnly);
   await app.executeSql(
     "UPDATE posts SET rating = 5, updatedAt = '2030-01-01T00:00:00.000Z'",
   );
   await app.loadPosts([japanese]);
-  await openBackups(app);
+  await app.openSettingsRow('Backups');
 
   await app.injectFault({method: 'databaseDriver.open', behavior: 'hang'});
   await getManualSnapshots(page).click();
@@ -125,7 +124,7 @@ scene('restore', async ({app, page, capture}) => {
 
 scene('new phone', async ({app, page, capture}) => {
   await app.loadPosts([onePhoto, twoPhotos, textOnly]);
-  await openBackups(app);
+  await app.openSettingsRow('Backups');
   await createSnapshot(page);
   await turnOnSync(page);
   await app.wipe();
@@ -146,7 +145,7 @@ scene('new phone', async ({app, page, capture}) => {
   const partPath = await getPartPath(app, CLOUD_SNAPSHOTS_DIRECTORY);
   await app.removeFile(partPath);
   await app.relaunch();
-  await openBackups(app);
+  await app.openSettingsRow('Backups');
   await getManualSnapshots(page).click();
   await waitForText(page, 'This snapshot is still syncing');
   await capture('backups-still-syncing');

@@ -1,5 +1,5 @@
 import {getButton, getCards} from '../../automation/postLists';
-import {openConnectX, signInToX} from '../../automation/signIn';
+import {signInToX} from '../../automation/signIn';
 import {SAMPLE_POSTS} from '../../samples/samplePosts';
 import {expect, scene} from '../scene';
 
@@ -8,7 +8,7 @@ const {loopGif, needsSignIn, needsWebView, oneFailingFile, valleyVideo} =
 
 scene('connect X', async ({app, page, capture}) => {
   await app.loadPosts([needsSignIn, needsWebView]);
-  await openConnectX(app);
+  await app.openSettingsRow('Connect X');
   await capture('connect-x');
   await getButton(page, 'Sign in to X').click();
   await expect(
@@ -21,7 +21,7 @@ scene('connect X', async ({app, page, capture}) => {
   await getButton(page, 'Disconnect').click();
   await capture('connect-x-disconnect');
   await app.loadSettings({xConnected: false, isXSessionExpired: true});
-  await openConnectX(app);
+  await app.openSettingsRow('Connect X');
   await capture('connect-x-expired');
   await app.setNetworkType('none');
   await getButton(page, 'Sign in to X').click();

@@ -1,7 +1,5 @@
 import {
   createSnapshot,
-  openBackups,
-  openRepair,
   removeDatabase,
   removeMediaFile,
   removePostRows,
@@ -16,7 +14,7 @@ scene.use({isAppLaunched: false});
 
 scene('repair', async ({app, page, capture}) => {
   await app.loadPosts([onePhoto, twoPhotos, textOnly]);
-  await openRepair(app);
+  await app.openSettingsRow('Repair My Vault');
   await expect(getButton(page, 'Start repair')).toBeVisible();
   await capture('repair-start');
 
@@ -49,7 +47,7 @@ scene('repair', async ({app, page, capture}) => {
 scene('startup', async ({app, page, capture}) => {
   app.allowError(/Injected fault|Not enough space|newer version/);
   await app.loadPosts([onePhoto, textOnly]);
-  await openBackups(app);
+  await app.openSettingsRow('Backups');
   await createSnapshot(page);
 
   await app.injectFault({method: 'databaseDriver.open', behavior: 'fail'});
@@ -90,7 +88,7 @@ scene('crash', async ({app, page, capture}) => {
       },
     });
   });
-  await openBackups(app);
+  await app.openSettingsRow('Backups');
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await capture('crash');
 });

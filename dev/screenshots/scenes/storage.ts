@@ -1,12 +1,11 @@
 import {getButton} from '../../automation/postLists';
-import {openSettingsRow} from '../../automation/vaultExport';
 import {SAMPLE_POSTS} from '../../samples/samplePosts';
 import {expect, scene} from '../scene';
 
 scene('storage', async ({app, page, capture}) => {
   await app.loadSampleVault();
   await app.loadPosts([SAMPLE_POSTS.longName]);
-  await openSettingsRow(app, 'Storage used');
+  await app.openSettingsRow('Storage used');
   await expect(page.getByTestId('storage-total')).toBeVisible();
   await capture('storage');
   await getButton(page, 'Select').click();
@@ -29,7 +28,7 @@ scene('storage leftovers', async ({app, page, capture}) => {
   );
   await app.executeSql(`VACUUM INTO '/corrupt-scene.sqlite'`);
   await app.launch();
-  await openSettingsRow(app, 'Storage used');
+  await app.openSettingsRow('Storage used');
   const keptRow = page.getByRole('button', {name: 'Media from deleted posts'});
   await keptRow.waitFor();
   await capture('storage-leftovers');
@@ -43,7 +42,7 @@ scene('storage states', async ({app, page, capture}) => {
     argumentPattern: 'thumbnails',
   } as const;
   await app.injectFault({...fault, behavior: 'hang'});
-  await openSettingsRow(app, 'Storage used');
+  await app.openSettingsRow('Storage used');
   await capture('storage-loading');
   await app.clearFaults();
   await expect(page.getByTestId('storage-total')).toBeVisible();
@@ -51,7 +50,7 @@ scene('storage states', async ({app, page, capture}) => {
   await getButton(page, 'Back').click();
   app.allowError(/Injected fault/);
   await app.injectFault({...fault, behavior: 'fail'});
-  await openSettingsRow(app, 'Storage used');
+  await app.openSettingsRow('Storage used');
   await getButton(page, 'Try again').waitFor();
   await capture('storage-error');
 });

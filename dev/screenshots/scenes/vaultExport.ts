@@ -5,18 +5,17 @@ import {
   EXPORT_PATH,
   EXPORT_TIMEOUT_MS,
   exportWholeVault,
-  openSettingsRow,
   pickExportToImport,
 } from '../../automation/vaultExport';
 import {SAMPLE_POSTS} from '../../samples/samplePosts';
 import {expect, scene} from '../scene';
 
 scene('vault export', async ({app, page, capture}) => {
-  await openSettingsRow(app, 'Export vault');
+  await app.openSettingsRow('Export vault');
   await expect(page.getByText('Nothing to export yet')).toBeVisible();
   await capture('vault-export-empty');
   await app.loadSampleVault();
-  await openSettingsRow(app, 'Export vault');
+  await app.openSettingsRow('Export vault');
   await expect(page.getByText('Pages for any browser')).toBeVisible();
   await capture('vault-export');
   await page.getByRole('button', {name: 'Whole vault'}).click();
