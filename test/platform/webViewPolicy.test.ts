@@ -24,6 +24,18 @@ test.each([
   },
 );
 
+test.each([
+  ['https://x.com/home', 'allow'],
+  ['https://example.test/', 'refuse'],
+  ['intent://timeline#Intent;scheme=twitter;end', 'refuse'],
+  ['blob:https://challenge.example.test/1', 'allow'],
+])(
+  'on Android, which omits isTopFrame, the decision for %s is %s',
+  (url, expected) => {
+    expect(decideNavigation({url}, SIGN_IN)).toBe(expected);
+  },
+);
+
 test('an html source loads although the caller refuses every URL', () => {
   const props = {source: {html: '<canvas>'}, shouldLoadUrl: () => false};
 

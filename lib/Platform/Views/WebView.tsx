@@ -3,6 +3,7 @@ import {useImperativeHandle, useRef} from 'react';
 import {Platform, View} from 'react-native';
 import NativeWebView from 'react-native-webview';
 import type {WebViewProps} from '../../../types/views';
+import type {NavigationRequest} from './webViewPolicy';
 import {
   decideNavigation,
   getSafariUserAgent,
@@ -41,11 +42,8 @@ export const WebView = ({
     reload: () => webViewRef.current?.reload(),
   }));
 
-  const checkNavigation = (url: string, isTopFrame: boolean): boolean => {
-    const decision = decideNavigation(
-      {url, isTopFrame},
-      {source, shouldLoadUrl},
-    );
+  const checkNavigation = (request: NavigationRequest): boolean => {
+    const decision = decideNavigation(request, {source, shouldLoadUrl});
     if (decision === 'fail') {
       onError?.();
     }
@@ -64,12 +62,13 @@ export const WebView = ({
         allowsLinkPreview={false}
         injectedJavaScriptBeforeContentLoaded={script}
         injectedJavaScript={script}
-        onShouldStartLoadWithRequest={({url, isTopFrame}) =>
-          checkNavigation(url, isTopFrame)
-        }
+        onShouldStartLoadWithRequest={checkNavigation}
         // Android loads a POST request without asking, and any URL if the answer takes 250 ms.
         onLoadStart={({nativeEvent: {url}}) => {
-          if (url.startsWith('http') && !checkNavigation(url, true)) {
+          if (
+            url.startsWith('http') &&
+            !checkNavigation({url, isTopFrame: true})
+          ) {
             webViewRef.current?.stopLoading();
             onError?.();
           }

@@ -9,10 +9,21 @@ export const HTML_BASE_URL = 'https://localhost/';
 /** `fail` refuses a navigation that leaves the page blank, which the user must be told. */
 type NavigationDecision = 'allow' | 'refuse' | 'fail';
 
+export interface NavigationRequest {
+  url: string;
+  /** Absent on Android, although the library's type requires it. */
+  isTopFrame?: boolean;
+}
+
+/** Android asks about a subframe only when its URL is not an http, https or about URL. */
+const isSubframeRequest = ({url, isTopFrame}: NavigationRequest): boolean =>
+  isTopFrame === undefined ? /^(?:blob|data):/.test(url) : !isTopFrame;
+
 export const decideNavigation = (
-  {url, isTopFrame}: {url: string; isTopFrame: boolean},
+  request: NavigationRequest,
   {source, shouldLoadUrl}: Pick<WebViewProps, 'source' | 'shouldLoadUrl'>,
 ): NavigationDecision => {
+  const {url} = request;
   // X redirects to this scheme to leave a web view that it does not recognize.
   if (url.startsWith('x-safari-')) {
     return 'fail';
@@ -20,7 +31,9 @@ export const decideNavigation = (
   const isOwnPage =
     url === 'about:blank' || ('html' in source && url === HTML_BASE_URL);
   // The sign-in page loads its challenge in a frame from another host.
-  return isOwnPage || !isTopFrame || shouldLoadUrl(url) ? 'allow' : 'refuse';
+  return isOwnPage || isSubframeRequest(request) || shouldLoadUrl(url)
+    ? 'allow'
+    : 'refuse';
 };
 
 /** X sends the default WKWebView user agent to Safari. */
