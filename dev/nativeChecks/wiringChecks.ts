@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {X_URL} from '../../lib/Apis/xWebPages';
 import {
   buildAppLink,
   MAX_LINK_TEXT_LENGTH,
@@ -79,6 +80,13 @@ export const WIRING_CHECKS: NativeCheck[] = [
     android: listElements(readManifest(), 'data')
       .map(element => element.getAttribute('android:scheme'))
       .find(Boolean),
+  })),
+  createAgreementCheck('The host of the session cookies', () => ({
+    typeScript: new URL(X_URL).host,
+    kotlin: readConstant(
+      `${KOTLIN_ROOT}/SessionCookieInterceptor.kt`,
+      'SESSION_HOST',
+    ),
   })),
   createAgreementCheck('The module name', () => ({
     javaScript: readJson('app.json').name,
