@@ -22,13 +22,17 @@
     <uses-permission android:name="android.permission.USE_FULL_SCREEN_INTENT" tools:node="remove" />
     <uses-permission android:name="android.permission.VIBRATE" tools:node="remove" />
 
-    <!-- The React Native Gradle plugin sets usesCleartextTraffic to true in debug builds only, for Metro. -->
+    <!--
+        The React Native Gradle plugin sets usesCleartextTraffic to true in debug builds only, for Metro.
+        largeHeap: reading an import file takes up to three times its size, and the limit is 100 MB.
+    -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
+        android:largeHeap="true"
         android:roundIcon="@mipmap/ic_launcher_round"
         android:supportsRtl="false"
         android:theme="@style/AppTheme"
