@@ -13,7 +13,7 @@ export const createDatabaseDriver = (
   const location = `${fileSystem.dataDirectory}/database`;
   const getPath = (name: string) => `${location}/${name}`;
 
-  const remove = async (name: string): Promise<void> => {
+  const removeDatabase = async (name: string): Promise<void> => {
     for (const suffix of FILE_SUFFIXES) {
       await fileSystem.remove(getPath(name + suffix));
     }
@@ -55,6 +55,6 @@ export const createDatabaseDriver = (
         }
       }
     },
-    remove,
+    remove: removeDatabase,
   };
 };

@@ -19,7 +19,7 @@ export const createSecureStorage = (
   };
 
   let initialization: Promise<void> | undefined;
-  const initialize = (): Promise<void> =>
+  const initializeStorage = (): Promise<void> =>
     (initialization ??= clearPreviousInstallation().catch(error => {
       initialization = undefined;
       throw error;
@@ -27,11 +27,11 @@ export const createSecureStorage = (
 
   return {
     getItem: async key => {
-      await initialize();
+      await initializeStorage();
       return (await encryptedStorage.getItem(key)) ?? null;
     },
     setItem: async (key, value) => {
-      await initialize();
+      await initializeStorage();
       await encryptedStorage.setItem(key, value);
     },
     removeItem: async key => {

@@ -10,7 +10,8 @@ import {createNativeError, createStorage} from './fakes/device';
 import {createDocumentTree, TREE_URI} from './fakes/documentTree';
 import {writeFiles} from './fakes/nativeFiles';
 
-const cancel = () => Promise.reject(createNativeError('OPERATION_CANCELED'));
+const rejectAsCancelled = () =>
+  Promise.reject(createNativeError('OPERATION_CANCELED'));
 
 const createPicker = (overrides = {}) => ({
   pickDirectory: jest.fn(async () => ({
@@ -33,11 +34,13 @@ describe('the file picker', () => {
     });
 
   test('returns no files on cancel', async () => {
-    expect(await createAdapter({pick: cancel}).pickFiles()).toEqual([]);
+    expect(await createAdapter({pick: rejectAsCancelled}).pickFiles()).toEqual(
+      [],
+    );
   });
 
   test('returns no directory on cancel', async () => {
-    const filePicker = createAdapter({pickDirectory: cancel});
+    const filePicker = createAdapter({pickDirectory: rejectAsCancelled});
 
     expect(await filePicker.pickDirectory()).toBeNull();
   });
@@ -126,7 +129,9 @@ describe("Android's cloud directory", () => {
 
 describe('saving to Files', () => {
   test('is false on cancel', async () => {
-    const save = createIosSaveToFiles(createPicker({saveDocuments: cancel}));
+    const save = createIosSaveToFiles(
+      createPicker({saveDocuments: rejectAsCancelled}),
+    );
 
     expect(await save(['/cache/a.gif'])).toBe(false);
   });

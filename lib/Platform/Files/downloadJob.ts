@@ -37,17 +37,17 @@ export const runDownloadJob = (
     let contentLength: number | null = null;
     let isSettled = false;
 
-    const finish = () => {
+    const markSettled = () => {
       isSettled = true;
-      signal.removeEventListener('abort', abort);
+      signal.removeEventListener('abort', abortJob);
     };
-    const fail = (error: unknown) => {
-      finish();
+    const rejectJob = (error: unknown) => {
+      markSettled();
       reject(error);
     };
-    const abort = () => {
+    const abortJob = () => {
       downloadModule.stopDownload(job.jobId);
-      fail(abortError);
+      rejectJob(abortError);
     };
     const reportProgress = (receivedBytes: number) => {
       if (!isSettled) {
@@ -69,12 +69,12 @@ export const runDownloadJob = (
       },
       progress: ({bytesWritten}) => reportProgress(bytesWritten),
       // iOS calls this instead of rejecting when an interrupted transfer has resume data.
-      resumable: () => fail(new Error(`Download interrupted: url=${url}`)),
+      resumable: () => rejectJob(new Error(`Download interrupted: url=${url}`)),
     });
-    signal.addEventListener('abort', abort);
+    signal.addEventListener('abort', abortJob);
 
     job.promise.then(({statusCode}) => {
-      finish();
+      markSettled();
       resolve({statusCode, contentType, contentLength});
-    }, fail);
+    }, rejectJob);
   });

@@ -14,13 +14,13 @@ export const createDownloader = (
   files: LocalFiles,
 ): FileSystem['download'] => {
   let jobCount = 0;
-  let leftoverRemoval: Promise<void> | undefined;
+  let staleFileRemoval: Promise<void> | undefined;
 
   const prepareJobPath = async (): Promise<string> => {
     const directory = `${await files.getNoBackupDirectory()}/download-jobs`;
-    // Leftovers of the previous process only cost space, so a failed removal blocks no download.
-    leftoverRemoval ??= files.remove(directory).catch(() => {});
-    await leftoverRemoval;
+    // Stale files of the previous process only use space, so a failed removal blocks no download.
+    staleFileRemoval ??= files.remove(directory).catch(() => {});
+    await staleFileRemoval;
     await files.createDirectory(directory);
     jobCount += 1;
     return `${directory}/${jobCount}.part`;
