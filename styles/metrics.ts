@@ -4,7 +4,6 @@ export const SPACING = {
   md: 12,
   lg: 16,
   xl: 24,
-  xxl: 32,
   page: 16,
   card: 12,
   cardGap: 10,

@@ -42,7 +42,6 @@ export type ThemeColors = PaletteColors &
 export interface Theme {
   colors: ThemeColors;
   isDark: boolean;
-  gradient: readonly [string, string];
 }
 
 const themesByKey = new Map<string, Theme>();
@@ -60,7 +59,6 @@ export const getTheme = (paletteId: PaletteId, isDark: boolean): Theme => {
       inactive: palette[mode].textMuted + INACTIVE_ALPHA,
     },
     isDark,
-    gradient: palette.gradient,
   };
   themesByKey.set(key, theme);
   return theme;

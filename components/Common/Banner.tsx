@@ -12,6 +12,7 @@ import {AppText} from './AppText';
 import {Icon, type IconDefinition} from './Icon';
 import {IconButton} from './IconButton';
 import {Touchable} from './Touchable';
+import {useAnnouncement} from './useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tint, IconDefinition> = {
   info: faCircleInfo,
@@ -43,6 +44,10 @@ export const Banner = ({
 }: BannerProps): ReactElement => {
   const {colors} = useTheme();
   const {background, tone} = TINTS[tint];
+  // `role="status"` is not a live region on a phone.
+  useAnnouncement(
+    tint === 'danger' ? [title, message].filter(Boolean).join('. ') : null,
+  );
   const minTextWidth =
     (messageLineCount ? 100 : 200) * useWindowDimensions().fontScale;
   const actionColor =

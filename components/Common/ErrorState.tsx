@@ -1,13 +1,12 @@
 import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {EmptyState} from './EmptyState';
 
 interface ErrorStateProps {
   title: string;
   message: string;
   onRetry?(): void;
-  children?: ReactNode;
 }
 
 export const ErrorState = ({

@@ -11,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../lib/Stores/useTheme';
 import {SPACING} from '../../styles/metrics';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+import {useKeyboardLayout} from './useKeyboardLayout';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** False for a body that scrolls itself, such as a list. It then fills the screen without padding. */
@@ -36,10 +37,12 @@ export const Screen = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const keyboardLayout = useKeyboardLayout();
   // The tab bar covers the bottom inset, unless an action bar replaces it.
-  const bottomInset = isTab && !actionBar ? 0 : insets.bottom;
+  const bottomInset = isTab && !actionBar ? 0 : keyboardLayout.bottomInset;
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
-  const hasBottomBar = Boolean(footer || actionBar);
+  const isBottomBarPinned = keyboardLayout.canPinFooter || !isScrollable;
+  const hasBottomBar = isBottomBarPinned && Boolean(footer || actionBar);
   return (
     // Android does not resize an edge-to-edge window for the keyboard, so both platforms need the padding.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -55,6 +58,7 @@ export const Screen = ({
               contentStyle,
             ]}>
             {children}
+            {!isBottomBarPinned && footer}
           </ScrollView>
         ) : (
           children

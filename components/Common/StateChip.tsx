@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     minHeight: 22,
   },
   tinted: {paddingHorizontal: SPACING.sm, borderRadius: 6},
-  label: {fontVariant: ['tabular-nums']},
+  label: {flexShrink: 1, fontVariant: ['tabular-nums']},
 });

@@ -25,6 +25,8 @@ export const ToastStack = ({isAtTop}: ToastStackProps): ReactElement => {
           {
             paddingTop: insets.top + SPACING.sm,
             paddingBottom: insets.bottom + BOTTOM_BAR_CLEARANCE,
+            paddingLeft: insets.left + SPACING.page,
+            paddingRight: insets.right + SPACING.page,
           },
         ]}>
         {toasts.map(toast => (
@@ -41,7 +43,6 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'flex-end',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.page,
     pointerEvents: 'box-none',
   },
   atTop: {justifyContent: 'flex-start'},

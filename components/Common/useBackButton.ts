@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onPress`, if any, instead of navigating. */
@@ -6,16 +6,18 @@ export const useBackButton = (
   isEnabled: boolean,
   onPress: (() => void) | undefined,
 ): void => {
+  // The latest subscriber is asked first, so a new `onPress` must not subscribe again.
+  const handlePress = useEffectEvent(() => onPress?.());
   useEffect(() => {
     if (isEnabled && Platform.OS === 'android') {
       const subscription = BackHandler.addEventListener(
         'hardwareBackPress',
         () => {
-          onPress?.();
+          handlePress();
           return true;
         },
       );
       return () => subscription.remove();
     }
-  }, [isEnabled, onPress]);
+  }, [isEnabled]);
 };

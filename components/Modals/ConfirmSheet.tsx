@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {AppText} from '../Common/AppText';
 import {Button} from '../Common/Button';
 import {Sheet} from './Sheet';
@@ -13,7 +13,6 @@ interface ConfirmSheetProps {
   cancelLabel?: string;
   onConfirm(): void;
   isDanger?: boolean;
-  children?: ReactNode;
 }
 
 export const ConfirmSheet = ({
@@ -22,7 +21,6 @@ export const ConfirmSheet = ({
   cancelLabel = 'Cancel',
   onConfirm,
   isDanger,
-  children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement => (
   <Sheet
@@ -45,6 +43,5 @@ export const ConfirmSheet = ({
       </>
     }>
     <AppText tone="muted">{message}</AppText>
-    {children}
   </Sheet>
 );

@@ -1,8 +1,10 @@
 import {useState, type ReactElement} from 'react';
-import {getUserMessage} from '../../lib/Helpers/userError';
+import {reportFailure} from '../../lib/Helpers/reportFailure';
 import {useAction} from '../../lib/Stores/useAction';
+import {useVault} from '../../lib/Stores/vaultContext';
 import {Button} from '../Common/Button';
 import {TextField} from '../Common/TextField';
+import {DiscardConfirmation} from './DiscardConfirmation';
 import {SheetLayout} from './SheetLayout';
 import {SheetPortal} from './SheetPortal';
 
@@ -40,6 +42,7 @@ const NameForm = ({
   onSubmit,
   ...fieldProps
 }: NameFormProps): ReactElement => {
+  const vault = useVault();
   const [name, setName] = useState(initialName);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const submit = useAction(async () => {
@@ -48,7 +51,7 @@ const NameForm = ({
       onClose();
     } catch (error) {
       setErrorMessage(
-        getUserMessage(error, "Couldn't save this name. Try again."),
+        reportFailure(vault, error, "Couldn't save this name. Try again."),
       );
     }
   });
@@ -76,6 +79,9 @@ const NameForm = ({
         }}
         onSubmitEditing={() => submit.run()}
       />
+      {name.trim() !== initialName && (
+        <DiscardConfirmation onDiscard={onClose} />
+      )}
     </SheetLayout>
   );
 };

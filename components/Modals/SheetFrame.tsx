@@ -1,4 +1,4 @@
-import {createContext, useEffect, useState, type ReactElement} from 'react';
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -10,20 +10,14 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
-  type SharedValue,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {removeSheet, type SheetEntry} from '../../lib/Stores/sheetStore';
 import {createThemedStyles} from '../../lib/Stores/useTheme';
 import {ANIMATION_DURATION_MS, RADII, SPACING} from '../../styles/metrics';
 import {useBackButton} from '../Common/useBackButton';
-
-interface SheetControls {
-  dragOffset: SharedValue<number>;
-  onClose?(): void;
-}
-
-export const SheetControlsContext = createContext<SheetControls | null>(null);
+import {useKeyboardLayout} from '../Common/useKeyboardLayout';
+import {SheetControlsContext, type DismissOverride} from './sheetControls';
 
 interface SheetFrameProps {
   sheet: SheetEntry;
@@ -40,6 +34,15 @@ export const SheetFrame = ({
   const [panelHeight, setPanelHeight] = useState(useWindowDimensions().height);
   const visibility = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const {bottomInset, canPinFooter} = useKeyboardLayout();
+  const [dismissOverride, setDismissOverride] =
+    useState<DismissOverride | null>(null);
+  const onDismiss = dismissOverride?.onDismiss ?? onClose;
+  // A sheet inside this one renders the host again. A new value would render that sheet in a loop.
+  const controls = useMemo(
+    () => ({dragOffset, onDismiss, setDismissOverride, canPinFooter}),
+    [dragOffset, onDismiss, canPinFooter],
+  );
 
   useEffect(() => {
     visibility.set(
@@ -51,7 +54,7 @@ export const SheetFrame = ({
     }
   }, [id, isClosing, visibility]);
 
-  useBackButton(isTopmost, onClose);
+  useBackButton(isTopmost, onDismiss);
 
   const backdropStyle = useAnimatedStyle(() => ({opacity: visibility.get()}));
   const panelStyle = useAnimatedStyle(() => ({
@@ -64,28 +67,35 @@ export const SheetFrame = ({
     <View
       aria-hidden={!isTopmost}
       accessibilityViewIsModal={isTopmost}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, isClosing && styles.closing]}>
       <Animated.View style={[styles.backdrop, backdropStyle]}>
         <Pressable
           role="button"
           aria-label="Close"
-          disabled={!onClose}
-          onPress={() => onClose?.()}
+          disabled={!onDismiss}
+          onPress={() => onDismiss?.()}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.container, {paddingTop: insets.top + SPACING.xl}]}>
+        style={[
+          styles.container,
+          {
+            paddingTop: insets.top + SPACING.xl,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}>
         <Animated.View
           onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
           style={[
             styles.panel,
-            {paddingBottom: Math.max(insets.bottom, SPACING.sm)},
+            {paddingBottom: Math.max(bottomInset, SPACING.sm)},
             panelStyle,
           ]}>
-          <SheetControlsContext value={{dragOffset, onClose}}>
+          <SheetControlsContext value={controls}>
             {content}
           </SheetControlsContext>
         </Animated.View>

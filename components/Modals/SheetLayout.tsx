@@ -1,4 +1,4 @@
-import {useContext, useState, type ReactElement, type ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {withTiming} from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {createThemedStyles} from '../../lib/Stores/useTheme';
 import {
   ANIMATION_DURATION_MS,
+  COMPACT_FONT_SCALE,
   RADII,
   SPACING,
   TOUCH_TARGET_SIZE,
@@ -13,7 +14,7 @@ import {
 import {AppText} from '../Common/AppText';
 import {Button} from '../Common/Button';
 import {useAnnouncement} from '../Common/useAnnouncement';
-import {SheetControlsContext} from './SheetFrame';
+import {useSheetControls} from './sheetControls';
 
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
@@ -39,33 +40,29 @@ export const SheetLayout = ({
   children,
 }: SheetLayoutProps): ReactElement => {
   const styles = useStyles();
-  const controls = useContext(SheetControlsContext);
+  const {dragOffset, onDismiss, canPinFooter} = useSheetControls();
   const [bodyHeight, setBodyHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = bodyHeight > 0 && contentHeight - bodyHeight > 1;
   useAnnouncement(title);
-  if (!controls) {
-    throw new Error(
-      `SheetLayout requires a SheetPortal ancestor: title=${title}`,
-    );
-  }
-  const {dragOffset, onClose} = controls;
+  const isFooterPinned = canPinFooter || !isScrollable;
 
   const dragGesture = Gesture.Pan()
-    .enabled(Boolean(onClose))
+    .enabled(Boolean(onDismiss))
     .activeOffsetY(SPACING.sm)
     .onUpdate(event => {
       dragOffset.set(Math.max(0, event.translationY));
     })
-    .onEnd(event => {
+    .onEnd((event, isSuccess) => {
       if (
-        onClose &&
+        isSuccess &&
+        onDismiss &&
         (event.translationY > CLOSE_DISTANCE ||
           event.velocityY > CLOSE_VELOCITY)
       ) {
-        scheduleOnRN(onClose);
+        scheduleOnRN(onDismiss);
       }
-      // `onClose` may keep the sheet open, for example to ask about unsaved text.
+      // `onDismiss` may keep the sheet open, for example to ask about unsaved text.
       dragOffset.set(withTiming(0, {duration: ANIMATION_DURATION_MS}));
     });
 
@@ -73,12 +70,13 @@ export const SheetLayout = ({
     <View role="dialog" aria-label={title} style={styles.shrinkable}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
-          <View style={[styles.handle, !onClose && styles.hidden]} />
+          <View style={[styles.handle, !onDismiss && styles.hidden]} />
           <View style={styles.titleRow}>
             <AppText
               role="heading"
               variant="sheetTitle"
               numberOfLines={3}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={styles.title}>
               {title}
             </AppText>
@@ -106,11 +104,12 @@ export const SheetLayout = ({
           onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={styles.content}>
           {children}
+          {!isFooterPinned && footer}
         </ScrollView>
       ) : (
         <View style={styles.shrinkable}>{children}</View>
       )}
-      {footer && (
+      {isFooterPinned && footer && (
         <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>
           {footer}
         </View>

@@ -2,7 +2,7 @@ import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useCallback, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {formatCount, formatNumber} from '../../lib/Helpers/formatting';
-import {getUserMessage} from '../../lib/Helpers/userError';
+import {reportFailure} from '../../lib/Helpers/reportFailure';
 import {MAX_TAG_NAME_LENGTH} from '../../lib/Helpers/userText';
 import {
   addTagsToPosts,
@@ -25,6 +25,7 @@ import {SectionTitle} from '../Common/SectionTitle';
 import {Skeleton} from '../Common/Skeleton';
 import {TextField} from '../Common/TextField';
 import {ConfirmSheet} from './ConfirmSheet';
+import {DiscardConfirmation} from './DiscardConfirmation';
 import {
   describePosts,
   type PostsFormProps,
@@ -62,7 +63,7 @@ const TagForm = ({onClose, postIds}: PostsFormProps): ReactElement => {
       onAdded?.();
     } catch (error) {
       setErrorMessage(
-        getUserMessage(error, "Couldn't add this tag. Try again."),
+        reportFailure(vault, error, "Couldn't add this tag. Try again."),
       );
     }
   });
@@ -126,6 +127,7 @@ const TagForm = ({onClose, postIds}: PostsFormProps): ReactElement => {
       </ScrollView>
       <SectionTitle>{`On ${describePosts(postIds)}`}</SectionTitle>
       <AttachedTags postIds={postIds} />
+      {typedName.trim() !== '' && <DiscardConfirmation onDiscard={onClose} />}
     </SheetLayout>
   );
 };

@@ -1,6 +1,7 @@
 import {useCallback, useLayoutEffect, useRef, useState} from 'react';
-import {getUserMessage} from '../Helpers/userError';
+import {reportFailure} from '../Helpers/reportFailure';
 import {showToast} from './toastStore';
+import {useVault} from './vaultContext';
 
 interface Action<Parameters extends unknown[]> {
   /** Has a stable identity and never rejects. Does nothing while an earlier call is pending. */
@@ -8,11 +9,12 @@ interface Action<Parameters extends unknown[]> {
   isBusy: boolean;
 }
 
-/** A failure shows a toast: the message of a `UserError`, otherwise `fallbackMessage`. */
+/** A failure shows a toast: the message of a `UserError`; any other error is logged and shows `fallbackMessage`. */
 export const useAction = <Parameters extends unknown[]>(
   action: (...parameters: Parameters) => Promise<unknown>,
   fallbackMessage = 'Something went wrong. Try again.',
 ): Action<Parameters> => {
+  const vault = useVault();
   const [isBusy, setIsBusy] = useState(false);
   // A second tap can arrive before `isBusy` has been rendered.
   const isPendingRef = useRef(false);
@@ -31,13 +33,13 @@ export const useAction = <Parameters extends unknown[]>(
       try {
         await actionRef.current(...parameters);
       } catch (error) {
-        showToast({message: getUserMessage(error, fallbackMessage)});
+        showToast({message: reportFailure(vault, error, fallbackMessage)});
       } finally {
         isPendingRef.current = false;
         setIsBusy(false);
       }
     },
-    [fallbackMessage],
+    [fallbackMessage, vault],
   );
 
   return {run, isBusy};

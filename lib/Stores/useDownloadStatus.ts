@@ -23,7 +23,7 @@ export const useDownloadProgress = (post: Post): number | null =>
     return Math.floor((100 * progressSum) / post.media.length) / 100;
   });
 
-export type DownloadWait = 'connection' | 'wifi' | 'storage';
+type DownloadWait = 'connection' | 'wifi' | 'storage';
 
 /** What the post's queued downloads wait for; null when nothing but the queue delays them. */
 export const useDownloadWait = ({

@@ -1,9 +1,10 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {CancellationError} from '../Helpers/cancellation';
-import {getUserMessage, UserError} from '../Helpers/userError';
+import {reportFailure} from '../Helpers/reportFailure';
+import {acquireKeepAwake} from './keepAwake';
 import {useVault} from './vaultContext';
 
-export interface OperationControl<Progress> {
+interface OperationControl<Progress> {
   signal: AbortSignal;
   onProgress(progress: Progress): void;
 }
@@ -14,7 +15,7 @@ export type OperationState<Progress, Result> =
   | {status: 'succeeded'; result: Result}
   | {status: 'failed'; message: string};
 
-export interface Operation<Progress, Result> {
+interface Operation<Progress, Result> {
   state: OperationState<Progress, Result>;
   /** Never rejects: resolves with undefined unless `work` succeeds. Does nothing while one runs. */
   start(
@@ -28,7 +29,7 @@ export interface Operation<Progress, Result> {
 export const useOperation = <Progress, Result>(
   fallbackMessage: string,
 ): Operation<Progress, Result> => {
-  const {logError, screenLock} = useVault();
+  const vault = useVault();
   const [state, setState] = useState<OperationState<Progress, Result>>({
     status: 'idle',
   });
@@ -44,7 +45,7 @@ export const useOperation = <Progress, Result>(
       }
       controllerRef.current = new AbortController();
       setState({status: 'running', progress: null});
-      screenLock.setKeepAwake(true);
+      const releaseKeepAwake = acquireKeepAwake(vault);
       try {
         const result = await work({
           signal: controllerRef.current.signal,
@@ -57,20 +58,17 @@ export const useOperation = <Progress, Result>(
           setState({status: 'idle'});
           return undefined;
         }
-        if (!(error instanceof UserError)) {
-          logError(error);
-        }
         setState({
           status: 'failed',
-          message: getUserMessage(error, fallbackMessage),
+          message: reportFailure(vault, error, fallbackMessage),
         });
         return undefined;
       } finally {
-        screenLock.setKeepAwake(false);
+        releaseKeepAwake();
         controllerRef.current = null;
       }
     },
-    [fallbackMessage, logError, screenLock],
+    [fallbackMessage, vault],
   );
 
   return {state, start, cancel};

@@ -4,7 +4,7 @@ import type {ServiceDependencies} from '../../types/dependencies';
 import type {Vault} from '../Services/Vault/vault';
 import {startVaultSession} from '../Services/Vault/vaultSession';
 
-export type VaultSessionState =
+type VaultSessionState =
   | {status: 'opening'}
   | {status: 'open'; vault: Vault}
   | {status: 'failed'; error: unknown};

@@ -1,6 +1,6 @@
 import {useSetting} from './useSetting';
 
-export type XConnection = 'connected' | 'disconnected' | 'expired';
+type XConnection = 'connected' | 'disconnected' | 'expired';
 
 export const X_CONNECTION_LABELS: Record<XConnection, string> = {
   connected: 'Connected',

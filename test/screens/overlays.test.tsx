@@ -9,10 +9,16 @@ import {Sheet} from '../../components/Modals/Sheet';
 import {UserError} from '../../lib/Helpers/userError';
 import {showToast} from '../../lib/Stores/toastStore';
 import {useAction} from '../../lib/Stores/useAction';
+import {VaultContext} from '../../lib/Stores/vaultContext';
+
+const logError = jest.fn();
+const vault = {logError};
 
 const Host = ({children}) => (
   <GestureHandlerRootView>
-    <OverlayHost>{children}</OverlayHost>
+    <VaultContext value={vault}>
+      <OverlayHost>{children}</OverlayHost>
+    </VaultContext>
   </GestureHandlerRootView>
 );
 
@@ -27,6 +33,7 @@ const pressButton = name =>
 beforeEach(() => jest.useFakeTimers());
 
 afterEach(() => {
+  logError.mockClear();
   jest.restoreAllMocks();
   jest.useRealTimers();
 });
@@ -80,27 +87,62 @@ describe('a sheet', () => {
   });
 });
 
-test('NameSheet shows a refusal beside the field and keeps the text', async () => {
-  const onClose = jest.fn();
-  const onSubmit = () => Promise.reject(new UserError('That name is taken.'));
-  renderInHost(
-    <NameSheet
-      isVisible
-      title="New tag"
-      label="Name"
-      submitLabel="Create"
-      characterLimit={30}
-      onClose={onClose}
-      onSubmit={onSubmit}
-    />,
-  );
-  fireEvent.changeText(screen.getByLabelText('Name'), 'travel');
+describe('NameSheet', () => {
+  const renderNameSheet = (typedName, onSubmit = async () => {}) => {
+    const onClose = jest.fn();
+    renderInHost(
+      <NameSheet
+        isVisible
+        title="New tag"
+        label="Name"
+        submitLabel="Create"
+        characterLimit={30}
+        onClose={onClose}
+        onSubmit={onSubmit}
+      />,
+    );
+    fireEvent.changeText(screen.getByLabelText('Name'), typedName);
+    return onClose;
+  };
 
-  await pressButton('Create');
+  test('shows a refusal beside the field and keeps the text', async () => {
+    const onClose = renderNameSheet('travel', () =>
+      Promise.reject(new UserError('That name is taken.')),
+    );
 
-  expect(screen.getByText('That name is taken.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('travel');
-  expect(onClose).not.toHaveBeenCalled();
+    await pressButton('Create');
+
+    expect(screen.getByText('That name is taken.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('travel');
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  test('closes on a backdrop tap when nothing was typed', async () => {
+    const onClose = renderNameSheet('');
+
+    await pressButton('Close');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps typed text after a backdrop tap and Keep editing', async () => {
+    const onClose = renderNameSheet('travel');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('travel');
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  test('closes after a backdrop tap and Discard', async () => {
+    const onClose = renderNameSheet('travel');
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('a toast', () => {
@@ -158,5 +200,14 @@ describe('useAction', () => {
     await pressButton('Run');
 
     expect(screen.getByText("Couldn't run.")).toBeOnTheScreen();
+  });
+
+  test('logs a technical error', async () => {
+    const error = new Error('SQLITE_FULL');
+    renderInHost(<ActionButton action={() => Promise.reject(error)} />);
+
+    await pressButton('Run');
+
+    expect(logError.mock.calls).toEqual([[error]]);
   });
 });

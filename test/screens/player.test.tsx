@@ -1,7 +1,8 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {SAMPLE_POSTS} from '../../dev/samples/samplePosts';
 import {updateSettings} from '../../lib/Services/settings';
-import {pressControl, renderPost} from './support/renderPost';
+import {pressControl} from './support/pressControl';
+import {renderPost} from './support/renderPost';
 
 const {valleyVideo, loopGif, mixedMedia, onePhoto} = SAMPLE_POSTS;
 
@@ -151,7 +152,7 @@ describe('full screen', () => {
     fireEvent(getVideo(), 'progress', positionSec);
     await pressControl('Full screen');
     await screen.findByRole('button', {name: 'Export this item'});
-    fireEvent(getVideo(), 'load', 60);
+    fireEvent(await waitFor(getVideo), 'load', 60);
     return app;
   };
 

@@ -1,16 +1,21 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {getCardTexts} from '../../components/Common/PostCard/cardTexts';
 import {PostCard} from '../../components/Common/PostCard/PostCard';
 import {SAMPLE_POSTS} from '../../dev/samples/samplePosts';
 import {getPost} from '../../lib/Services/Posts/readPosts';
 import {VaultContext} from '../../lib/Stores/vaultContext';
 import {createTestVault} from '../support/testVault';
 
-const renderCard = async (sample, postChanges = {}, props = {}) => {
+const renderCard = async (sample, postChanges = {}, terms = []) => {
   const vault = await createTestVault({postIds: [sample.statusId]});
   const post = {...(await getPost(vault, sample.statusId)), ...postChanges};
   render(
     <VaultContext value={vault}>
-      <PostCard post={post} onPress={() => {}} {...props} />
+      <PostCard
+        post={post}
+        onPress={() => {}}
+        texts={getCardTexts(post, terms)}
+      />
     </VaultContext>,
   );
 };
@@ -28,11 +33,9 @@ test('a post without content shows its URL and the cause', async () => {
 });
 
 test('a match in the note replaces the excerpt and is highlighted', async () => {
-  await renderCard(
-    SAMPLE_POSTS.textOnly,
-    {note: 'Try the Café in June'},
-    {highlightTerms: ['cafe']},
-  );
+  await renderCard(SAMPLE_POSTS.textOnly, {note: 'Try the Café in June'}, [
+    'cafe',
+  ]);
 
   expect(screen.getByText('Your note')).toBeOnTheScreen();
   expect(screen.getByText('Try the Café in June')).toBeOnTheScreen();
@@ -78,7 +81,7 @@ test('a tag that matches the search is never among the hidden ones', async () =>
   await renderCard(
     SAMPLE_POSTS.textOnly,
     {tags: createTags(['aurora', 'norway', 'winter'])},
-    {highlightTerms: ['winter']},
+    ['winter'],
   );
 
   expect(screen.getByText('winter')).toBeOnTheScreen();

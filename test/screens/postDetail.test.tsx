@@ -1,11 +1,18 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import {SAMPLE_POSTS} from '../../dev/samples/samplePosts';
 import {setPostNote} from '../../lib/Services/Organizing/postEdits';
 import {addTagsToPosts} from '../../lib/Services/Organizing/tags';
 import {getPost} from '../../lib/Services/Posts/readPosts';
 import {updatePosts} from '../../lib/Services/Vault/updatePosts';
 import {launchTestVault, waitUntil} from '../support/testVault';
-import {pressControl, renderPost} from './support/renderPost';
+import {pressControl} from './support/pressControl';
+import {renderPost} from './support/renderPost';
 
 const {valleyVideo, textOnly, longestPost, onePhoto} = SAMPLE_POSTS;
 
@@ -120,10 +127,8 @@ test('Done adds the tag that is still typed', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Tag name'), 'birds');
   await pressControl('Done');
-  await waitFor(() =>
-    expect(
-      screen.queryByText('Suggestions', {includeHiddenElements: true}),
-    ).toBeNull(),
+  await waitForElementToBeRemoved(() =>
+    screen.queryByText('Suggestions', {includeHiddenElements: true}),
   );
 
   expect(

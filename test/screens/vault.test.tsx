@@ -23,6 +23,8 @@ import {getPost} from '../../lib/Services/Posts/readPosts';
 import {setDownloadProgress} from '../../lib/Services/Queues/downloadStatus';
 import {NativeViewsContext, VaultContext} from '../../lib/Stores/vaultContext';
 import {createTestVault, registerCleanup} from '../support/testVault';
+import {disableActEnvironment} from './support/actEnvironment';
+import {pressControl} from './support/pressControl';
 import {createTestViews} from './support/testViews';
 
 configure({asyncUtilTimeout: 20_000});
@@ -34,6 +36,7 @@ const POST_IDS = [loopGif.statusId, fourPhotos.statusId, valleyVideo.statusId];
 const renderVault = async (prepareVault?) => {
   const vault = await createTestVault({postIds: POST_IDS});
   await prepareVault?.(vault);
+  disableActEnvironment();
   const {unmount} = render(
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -85,6 +88,27 @@ describe('render counts', () => {
     expect(countRenderedCards()).toBe(0);
   });
 
+  test('a keystroke re-renders no card whose highlights are unchanged', async () => {
+    await renderVault();
+    const countRenderedCards = watchCardRenders();
+
+    // All three posts match through their URL, which their cards do not show.
+    fireEvent.changeText(screen.getByRole('searchbox'), 'x.com/');
+    await screen.findByText('3 results');
+
+    expect(countRenderedCards()).toBe(0);
+  });
+
+  test('a keystroke re-renders the card that gains a highlight', async () => {
+    await renderVault();
+    const countRenderedCards = watchCardRenders();
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'perfect');
+    await screen.findByTestId('search-match');
+
+    expect(countRenderedCards()).toBe(1);
+  });
+
   test('an edit re-renders its own card only', async () => {
     const vault = await renderVault();
     const countRenderedCards = watchCardRenders();
@@ -128,7 +152,7 @@ describe('render counts', () => {
 });
 
 describe('states', () => {
-  test('a post that cannot be rendered leaves the other cards', async () => {
+  const renderUnreadablePost = async () => {
     jest.spyOn(console, 'error').mockImplementation();
     const vault = await renderVault(({database}) =>
       database.run(
@@ -137,9 +161,23 @@ describe('states', () => {
       ),
     );
     vault.loggedErrors.splice(0);
+  };
+
+  test('a post that cannot be rendered leaves the other cards', async () => {
+    await renderUnreadablePost();
 
     expect(screen.getByText("Couldn't show this post")).toBeOnTheScreen();
     expect(screen.getAllByTestId('post-card')).toHaveLength(2);
+  });
+
+  test('a post that cannot be rendered can be deleted', async () => {
+    await renderUnreadablePost();
+
+    await pressControl("Delete the post that can't be shown");
+    await pressControl('Delete');
+
+    expect(await screen.findByText('2 posts')).toBeOnTheScreen();
+    expect(screen.queryByText("Couldn't show this post")).toBeNull();
   });
 
   test('a notice shows until it is dismissed', async () => {

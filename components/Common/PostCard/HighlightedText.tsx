@@ -1,20 +1,11 @@
 import {Fragment, type ReactElement} from 'react';
 import {Text} from 'react-native';
-import {findMatchRanges} from '../../../lib/Helpers/highlighting';
 import {createThemedStyles} from '../../../lib/Stores/useTheme';
-
-interface HighlightedTextProps {
-  text: string;
-  terms: readonly string[];
-}
+import type {MatchedText} from './cardTexts';
 
 /** Goes inside an `AppText`. */
-export const HighlightedText = ({
-  text,
-  terms,
-}: HighlightedTextProps): ReactElement => {
+export const HighlightedText = ({text, ranges}: MatchedText): ReactElement => {
   const styles = useStyles();
-  const ranges = findMatchRanges(text, terms);
   return (
     <>
       {text.slice(0, ranges[0]?.start)}

@@ -9,6 +9,7 @@ import {MediaThumbnail} from '../MediaThumbnail';
 import {PostStateChip} from '../PostStateChip';
 import {ProgressBar} from '../ProgressBar';
 import {Touchable} from '../Touchable';
+import type {CardTexts} from './cardTexts';
 import {PostCardLayout, THUMBNAIL_SIZE} from './PostCardLayout';
 import {PostContentSummary} from './PostContentSummary';
 import {PostLinkSummary} from './PostLinkSummary';
@@ -22,8 +23,7 @@ interface PostCardProps extends Pick<
   onLongPress?(post: Post): void;
   /** Undefined outside the selection mode. */
   isSelected?: boolean;
-  /** From `getSearchTerms`. */
-  highlightTerms?: readonly string[];
+  texts: CardTexts;
 }
 
 /** Memoized: every prop must keep its identity while the post is unchanged. */
@@ -33,7 +33,7 @@ export const PostCard = memo(
     onPress,
     onLongPress,
     isSelected,
-    highlightTerms = [],
+    texts,
     accessibilityActions,
     onAccessibilityAction,
   }: PostCardProps) => {
@@ -65,13 +65,9 @@ export const PostCard = memo(
           }
           rating={post.rating}
           tagNames={post.tags.map(tag => tag.name)}
-          highlightTerms={highlightTerms}
+          matchingTagNames={texts.matchingTagNames}
           stateChip={<PostStateChip post={post} />}>
-          <Summary
-            post={post}
-            isSelected={isSelected}
-            highlightTerms={highlightTerms}
-          />
+          <Summary post={post} isSelected={isSelected} texts={texts} />
         </PostCardLayout>
         {post.state === 'archiving' && (
           <DownloadProgress key={post.id} post={post} />

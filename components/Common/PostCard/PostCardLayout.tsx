@@ -13,7 +13,7 @@ interface PostCardLayoutProps {
   thumbnail?: ReactNode;
   rating: number;
   tagNames: readonly string[];
-  highlightTerms?: readonly string[];
+  matchingTagNames?: readonly string[];
   stateChip: ReactNode;
 }
 
@@ -23,7 +23,7 @@ export const PostCardLayout = ({
   thumbnail,
   rating,
   tagNames,
-  highlightTerms = [],
+  matchingTagNames = [],
   stateChip,
 }: PostCardLayoutProps): ReactElement => (
   <View style={styles.layout}>
@@ -34,7 +34,7 @@ export const PostCardLayout = ({
     <View style={styles.footer}>
       {rating > 0 && <StarRating rating={rating} />}
       {tagNames.length > 0 && (
-        <TagList tagNames={tagNames} highlightTerms={highlightTerms} />
+        <TagList tagNames={tagNames} matchingNames={matchingTagNames} />
       )}
       <View style={styles.state}>{stateChip}</View>
     </View>

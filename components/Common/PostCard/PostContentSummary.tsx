@@ -2,7 +2,6 @@ import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangl
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatRelativeDate, formatUrl} from '../../../lib/Helpers/formatting';
-
 import {getAvatarUri} from '../../../lib/Services/Posts/readPosts';
 import {usePostStatus} from '../../../lib/Stores/usePostStatus';
 import {useVault} from '../../../lib/Stores/vaultContext';
@@ -12,6 +11,7 @@ import {AppText} from '../AppText';
 import {Avatar} from '../Avatar';
 import {Icon} from '../Icon';
 import {SelectionMark} from '../SelectionMark';
+import type {CardTexts} from './cardTexts';
 import {HighlightedText} from './HighlightedText';
 import {PostByline} from './PostByline';
 import {PostExcerpt} from './PostExcerpt';
@@ -19,42 +19,37 @@ import {PostExcerpt} from './PostExcerpt';
 interface PostContentSummaryProps {
   post: Post;
   isSelected?: boolean;
-  highlightTerms: readonly string[];
+  texts: CardTexts;
 }
 
 /** The text column of a post with content. */
 export const PostContentSummary = ({
   post,
   isSelected,
-  highlightTerms,
+  texts,
 }: PostContentSummaryProps): ReactElement => {
   const vault = useVault();
-  const name = post.authorName || post.authorHandle || 'Unknown author';
-
   return (
     <>
       <PostByline
         leading={
           isSelected === undefined ? (
-            <Avatar uri={getAvatarUri(vault, post)} name={name} size={22} />
+            <Avatar
+              uri={getAvatarUri(vault, post)}
+              name={texts.heading.text}
+              size={22}
+            />
           ) : (
             <SelectionMark isSelected={isSelected} />
           )
         }
-        name={<HighlightedText text={name} terms={highlightTerms} />}
-        handle={
-          post.authorHandle && (
-            <HighlightedText
-              text={`@${post.authorHandle}`}
-              terms={highlightTerms}
-            />
-          )
-        }
+        name={<HighlightedText {...texts.heading} />}
+        handle={texts.handle && <HighlightedText {...texts.handle} />}
         dateText={
           post.postedAt && formatRelativeDate(post.postedAt, vault.clock.now())
         }
       />
-      <PostExcerpt post={post} highlightTerms={highlightTerms} />
+      <PostExcerpt texts={texts} />
       {(post.state === 'degraded' || post.state === 'failed') && (
         <PostWarning post={post} />
       )}

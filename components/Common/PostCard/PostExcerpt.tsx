@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
-import {getPostExcerpt} from '../../../lib/Helpers/highlighting';
 import {getTextDirection} from '../../../lib/Helpers/textDirection';
-import type {Post} from '../../../types/post';
 import {AppText} from '../AppText';
+import type {CardTexts} from './cardTexts';
 import {HighlightedText} from './HighlightedText';
 
 const SOURCE_LABELS = {
@@ -11,52 +10,34 @@ const SOURCE_LABELS = {
   altText: 'Image description',
 };
 
-/** The title has its own line, and the text of an article's post is often only the article's URL. */
-const omitArticleHeading = (post: Post): Post =>
-  post.article
-    ? {
-        ...post,
-        text: post.text.replace(/^https:\S+$/, ''),
-        article: {...post.article, title: ''},
-      }
-    : post;
-
 interface PostExcerptProps {
-  post: Post;
-  highlightTerms: readonly string[];
+  texts: CardTexts;
 }
 
 /** Three lines that show the search match, labelled when they are not from the post's own text. */
 export const PostExcerpt = ({
-  post,
-  highlightTerms,
-}: PostExcerptProps): ReactElement => {
-  const {source, text} = getPostExcerpt(
-    omitArticleHeading(post),
-    highlightTerms,
-  );
-  return (
-    <>
-      {post.article && (
-        <AppText
-          weight="semibold"
-          numberOfLines={2}
-          direction={getTextDirection(post.article.title)}>
-          <HighlightedText text={post.article.title} terms={highlightTerms} />
-        </AppText>
-      )}
-      {source !== 'text' && (
-        <AppText variant="caption" weight="semibold" tone="muted">
-          {SOURCE_LABELS[source]}
-        </AppText>
-      )}
-      {text !== '' && (
-        <AppText
-          numberOfLines={post.article ? 2 : 3}
-          direction={getTextDirection(text)}>
-          <HighlightedText text={text} terms={highlightTerms} />
-        </AppText>
-      )}
-    </>
-  );
-};
+  texts: {articleTitle, excerpt, excerptSource},
+}: PostExcerptProps): ReactElement => (
+  <>
+    {articleTitle && (
+      <AppText
+        weight="semibold"
+        numberOfLines={2}
+        direction={getTextDirection(articleTitle.text)}>
+        <HighlightedText {...articleTitle} />
+      </AppText>
+    )}
+    {excerptSource !== 'text' && (
+      <AppText variant="caption" weight="semibold" tone="muted">
+        {SOURCE_LABELS[excerptSource]}
+      </AppText>
+    )}
+    {excerpt.text !== '' && (
+      <AppText
+        numberOfLines={articleTitle ? 2 : 3}
+        direction={getTextDirection(excerpt.text)}>
+        <HighlightedText {...excerpt} />
+      </AppText>
+    )}
+  </>
+);

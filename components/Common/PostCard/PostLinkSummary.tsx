@@ -2,7 +2,6 @@ import {faLink} from '@fortawesome/free-solid-svg-icons/faLink';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {formatUrl} from '../../../lib/Helpers/formatting';
 import {usePostStatus} from '../../../lib/Stores/usePostStatus';
 import {SPACING} from '../../../styles/metrics';
 import type {Post} from '../../../types/post';
@@ -10,20 +9,21 @@ import {AppText} from '../AppText';
 import {IconTile} from '../IconTile';
 import {POST_STATE_APPEARANCES} from '../PostStateChip';
 import {SelectionMark} from '../SelectionMark';
+import type {CardTexts} from './cardTexts';
 import {HighlightedText} from './HighlightedText';
 import {PostExcerpt} from './PostExcerpt';
 
 interface PostLinkSummaryProps {
   post: Post;
   isSelected?: boolean;
-  highlightTerms: readonly string[];
+  texts: CardTexts;
 }
 
 /** The text column of a post of which only the URL is known. */
 export const PostLinkSummary = ({
   post,
   isSelected,
-  highlightTerms,
+  texts,
 }: PostLinkSummaryProps): ReactElement => {
   const {cause} = usePostStatus(post);
   const {tint} = POST_STATE_APPEARANCES[post.state];
@@ -39,14 +39,14 @@ export const PostLinkSummary = ({
       )}
       <View style={styles.texts}>
         <AppText weight="semibold" numberOfLines={1} style={styles.url}>
-          <HighlightedText text={formatUrl(post.url)} terms={highlightTerms} />
+          <HighlightedText {...texts.heading} />
         </AppText>
         {cause && (
           <AppText variant="secondary" tone="muted">
             {cause}
           </AppText>
         )}
-        <PostExcerpt post={post} highlightTerms={highlightTerms} />
+        <PostExcerpt texts={texts} />
       </View>
     </View>
   );

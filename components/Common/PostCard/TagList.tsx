@@ -1,6 +1,5 @@
 import {useState, type ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {findMatchRanges} from '../../../lib/Helpers/highlighting';
 import {createThemedStyles} from '../../../lib/Stores/useTheme';
 import {SPACING} from '../../../styles/metrics';
 import {AppText} from '../AppText';
@@ -29,20 +28,17 @@ const getFittingTagCount = (
 
 interface TagListProps {
   tagNames: readonly string[];
-  highlightTerms: readonly string[];
+  matchingNames: readonly string[];
 }
 
 /** One line of tags, with the number of those that do not fit. Tags that match the search come first. */
 export const TagList = ({
   tagNames,
-  highlightTerms,
+  matchingNames,
 }: TagListProps): ReactElement => {
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
   const [width, setWidth] = useState(INITIAL_WIDTH);
-  const matchingNames = tagNames.filter(
-    name => findMatchRanges(name, highlightTerms).length > 0,
-  );
   const orderedNames = Array.from(new Set([...matchingNames, ...tagNames]));
   const visibleCount = getFittingTagCount(orderedNames, width / fontScale);
   return (

@@ -1,6 +1,6 @@
 import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useCallback, useLayoutEffect, type ReactElement} from 'react';
+import {useLayoutEffect, type ReactElement} from 'react';
 import {clearSelection} from '../../../lib/Stores/selectionStore';
 import {ActionBar} from '../ActionBar';
 import {useBackButton} from '../useBackButton';
@@ -22,10 +22,7 @@ export const BulkActionBar = (): ReactElement => {
     return () => navigation.setOptions({tabBarStyle: undefined});
   }, [navigation]);
 
-  useBackButton(
-    useIsFocused(),
-    useCallback(() => clearSelection(selectionStore), [selectionStore]),
-  );
+  useBackButton(useIsFocused(), () => clearSelection(selectionStore));
 
   return (
     <ActionBar

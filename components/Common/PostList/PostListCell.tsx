@@ -1,18 +1,15 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
-import {formatUrl} from '../../../lib/Helpers/formatting';
-import {useAction} from '../../../lib/Stores/useAction';
 import {useVault} from '../../../lib/Stores/vaultContext';
 import {SPACING} from '../../../styles/metrics';
-import type {Post} from '../../../types/post';
-import {Banner} from '../Banner';
 import {ErrorBoundary} from '../ErrorBoundary';
 import {PostCardSkeleton} from '../PostCard/PostCardSkeleton';
 import {Skeleton} from '../Skeleton';
 import {MediaTile} from './MediaTile';
 import {usePostListControls} from './postListContext';
 import {SwipeableCard} from './SwipeableCard';
+import {UnreadablePost} from './UnreadablePost';
 
 /** Half the gap between two tiles. */
 export const TILE_MARGIN = 3;
@@ -38,7 +35,7 @@ export const PostListCell = memo(({postId, isGrid}: PostListCellProps) => {
       <ErrorBoundary
         resetKey={post}
         onError={logError}
-        fallback={<UnreadablePost post={post} />}>
+        fallback={<UnreadablePost post={post} isGrid={isGrid} />}>
         {isGrid ? <MediaTile post={post} /> : <SwipeableCard post={post} />}
       </ErrorBoundary>
     </View>
@@ -63,25 +60,6 @@ export const CellSkeleton = ({
       <PostCardSkeleton />
     </View>
   );
-
-const UnreadablePost = ({post}: {post: Post}): ReactElement => {
-  const {links} = useVault();
-  const openOriginal = useAction(
-    () => links.openUrl(post.url),
-    "Couldn't open this post on X.",
-  );
-  return (
-    <View style={styles.inset}>
-      <Banner
-        tint="warning"
-        title="Couldn't show this post"
-        message={formatUrl(post.url)}
-        messageLineCount={1}
-        action={{label: 'Open original', onPress: openOriginal.run}}
-      />
-    </View>
-  );
-};
 
 const styles = StyleSheet.create({
   tile: {padding: TILE_MARGIN},

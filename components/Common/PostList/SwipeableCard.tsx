@@ -19,6 +19,7 @@ import {PostCard} from '../PostCard/PostCard';
 import {Touchable} from '../Touchable';
 import {POST_ACTIONS} from './postActions';
 import {useIsSelected, usePostListControls} from './postListContext';
+import {useCardTexts} from './useCardTexts';
 import {usePostGestures} from './usePostGestures';
 
 const ACTION_WIDTH = 60;
@@ -31,8 +32,8 @@ interface SwipeableCardProps {
 /** A post card that a swipe to the left moves off its actions. */
 export const SwipeableCard = ({post}: SwipeableCardProps): ReactElement => {
   const styles = useStyles();
-  const {listStore, selectionStore} = usePostListControls();
-  const highlightTerms = useStore(listStore, state => state.highlightTerms);
+  const {selectionStore} = usePostListControls();
+  const texts = useCardTexts(post);
   const isOpen = useStore(
     selectionStore,
     state => state.swipedPostId === post.id,
@@ -84,7 +85,7 @@ export const SwipeableCard = ({post}: SwipeableCardProps): ReactElement => {
         {...gestures}
         post={post}
         isSelected={isSelected}
-        highlightTerms={highlightTerms}
+        texts={texts}
       />
     </ReanimatedSwipeable>
   );

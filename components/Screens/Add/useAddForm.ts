@@ -4,7 +4,7 @@ import {
   MAX_LINK_TEXT_LENGTH,
   type StatusLink,
 } from '../../../lib/Helpers/statusLinks';
-import {getUserMessage} from '../../../lib/Helpers/userError';
+import {reportFailure} from '../../../lib/Helpers/reportFailure';
 import {savePost, type SaveResult} from '../../../lib/Services/Posts/savePost';
 import {useAction} from '../../../lib/Stores/useAction';
 import {useSetting} from '../../../lib/Stores/useSetting';
@@ -58,7 +58,8 @@ export const useAddForm = (onSaved: (result: SaveResult) => void): AddForm => {
       onSaved(result);
     } catch (error) {
       setErrorMessage(
-        getUserMessage(
+        reportFailure(
+          vault,
           error,
           "Couldn't save this link. Check that the phone has free space, then try again.",
         ),

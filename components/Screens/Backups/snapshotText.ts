@@ -7,7 +7,7 @@ import type {
   SnapshotSummary,
 } from '../../../types/snapshot';
 
-export type SnapshotProblem = NonNullable<SnapshotSummary['problem']>;
+type SnapshotProblem = NonNullable<SnapshotSummary['problem']>;
 
 export const CLOUD_NAMES: Record<CloudDrive['kind'], string> = {
   icloud: 'iCloud Drive',

@@ -17,7 +17,7 @@ export type CloudListing =
   | {status: 'loaded'; snapshots: SnapshotSummary[]; unavailableCount: number}
   | {status: 'failed'};
 
-export interface SnapshotListState {
+interface SnapshotListState {
   /** Undefined until the local snapshots are loaded. */
   snapshots: SnapshotSummary[] | undefined;
   hasFailed: boolean;

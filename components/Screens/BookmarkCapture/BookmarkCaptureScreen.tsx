@@ -1,10 +1,5 @@
 import {faBookmark} from '@fortawesome/free-solid-svg-icons/faBookmark';
-import {
-  useIsFocused,
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {formatCount} from '../../../lib/Helpers/formatting';
@@ -23,7 +18,7 @@ import {EmptyState} from '../../Common/EmptyState';
 import {ErrorState} from '../../Common/ErrorState';
 import {Screen} from '../../Common/Screen';
 import {XWebPage} from '../../Common/XWebPage';
-import {ConfirmSheet} from '../../Modals/ConfirmSheet';
+import {LeaveConfirmation} from '../../Modals/LeaveConfirmation';
 
 const TITLE = 'X bookmarks';
 
@@ -38,10 +33,6 @@ export const BookmarkCaptureScreen = (): ReactElement => {
   // It outlives an expired session, so the posts collected until then can still be imported.
   const [capture] = useState(() => createBookmarkCapture(vault));
   const {postCount, mayHaveMissedPosts} = useStore(capture.store);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(useIsFocused() && postCount > 0, ({data}) =>
-    setLeaveAction(data.action),
-  );
 
   const footer = (
     <>
@@ -87,16 +78,12 @@ export const BookmarkCaptureScreen = (): ReactElement => {
           }}
         />
       )}
-      <ConfirmSheet
-        isVisible={leaveAction !== null}
-        onClose={() => setLeaveAction(null)}
-        title={`Leave without ${formatCount(postCount, 'post')}?`}
-        message="What you collected hasn't been imported yet."
-        confirmLabel="Leave"
-        cancelLabel="Stay"
-        isDanger
-        onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}
-      />
+      {postCount > 0 && (
+        <LeaveConfirmation
+          title={`Leave without ${formatCount(postCount, 'post')}?`}
+          message="What you collected hasn't been imported yet."
+        />
+      )}
     </Screen>
   );
 };

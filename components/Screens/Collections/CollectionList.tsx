@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import {Gesture} from 'react-native-gesture-handler';
 import ReorderableList, {reorderItems} from 'react-native-reorderable-list';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {getUserMessage} from '../../../lib/Helpers/userError';
+import {reportFailure} from '../../../lib/Helpers/reportFailure';
 import {reorderCollections} from '../../../lib/Services/Organizing/collections';
 import {showToast} from '../../../lib/Stores/toastStore';
 import {useVault} from '../../../lib/Stores/vaultContext';
@@ -52,7 +52,11 @@ export const CollectionList = ({
     ).catch(error => {
       setPendingOrder(null);
       showToast({
-        message: getUserMessage(error, "Couldn't save this order. Try again."),
+        message: reportFailure(
+          vault,
+          error,
+          "Couldn't save this order. Try again.",
+        ),
       });
     });
   };

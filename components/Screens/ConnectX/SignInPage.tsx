@@ -9,6 +9,7 @@ import {showToast} from '../../../lib/Stores/toastStore';
 import {useVault} from '../../../lib/Stores/vaultContext';
 import {AppText} from '../../Common/AppText';
 import {Screen} from '../../Common/Screen';
+import {useBackButton} from '../../Common/useBackButton';
 import {XWebPage} from '../../Common/XWebPage';
 
 /** No platform reports a new cookie, and X sets them without a page load. */
@@ -23,6 +24,7 @@ interface SignInPageProps {
 
 export const SignInPage = ({onClose}: SignInPageProps): ReactElement => {
   const vault = useVault();
+  useBackButton(true, onClose);
 
   useEffect(() => {
     const checkCookies = (): Promise<void> =>

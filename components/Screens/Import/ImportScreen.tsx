@@ -5,7 +5,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {formatCount} from '../../../lib/Helpers/formatting';
-import {getUserMessage} from '../../../lib/Helpers/userError';
+import {reportFailure} from '../../../lib/Helpers/reportFailure';
 import {
   parseImportText,
   pickImportFiles,
@@ -22,7 +22,7 @@ import {ImportBanner} from '../../Common/ImportBanner';
 import {ProgressPanel} from '../../Common/ProgressPanel';
 import {Screen} from '../../Common/Screen';
 import {SegmentedControl} from '../../Common/SegmentedControl';
-import {useAnnouncement} from '../../Common/useAnnouncement';
+import {LeaveConfirmation} from '../../Modals/LeaveConfirmation';
 import {FileSources} from './FileSources';
 import {PastedTextCard} from './PastedTextCard';
 
@@ -49,7 +49,7 @@ export const ImportScreen = ({
       previewDraft(await parseImportText(text));
       Keyboard.dismiss();
     } catch (error) {
-      setTextError(getUserMessage(error, "Couldn't read this text."));
+      setTextError(reportFailure(vault, error, "Couldn't read this text."));
     }
   });
 
@@ -57,8 +57,6 @@ export const ImportScreen = ({
     "Couldn't open the file. If it's in the cloud, download it to this phone, then choose it again.",
   );
   const {state} = reading;
-  const fileError = state.status === 'failed' ? state.message : null;
-  useAnnouncement(fileError);
   const previewFiles = async (): Promise<void> => {
     const draft = await reading.start(control =>
       pickImportFiles(vault, control),
@@ -110,11 +108,11 @@ export const ImportScreen = ({
       />
       {source === 'files' ? (
         <>
-          {fileError && (
+          {state.status === 'failed' && (
             <Banner
               tint="danger"
               title="Can't import this"
-              message={fileError}
+              message={state.message}
             />
           )}
           <ImportBanner />
@@ -132,6 +130,12 @@ export const ImportScreen = ({
           />
           <ImportBanner />
         </>
+      )}
+      {text.trim() !== '' && (
+        <LeaveConfirmation
+          title="Leave without importing?"
+          message="The text you entered will be discarded."
+        />
       )}
     </Screen>
   );

@@ -11,6 +11,7 @@ import {
   type ImportProgress,
 } from '../../../lib/Helpers/importStatus';
 import {setImportPaused} from '../../../lib/Services/Import/importProgress';
+import {acquireKeepAwake} from '../../../lib/Stores/keepAwake';
 import {useAction} from '../../../lib/Stores/useAction';
 import {useVault} from '../../../lib/Stores/vaultContext';
 import {SPACING} from '../../../styles/metrics';
@@ -30,16 +31,16 @@ interface ImportProgressViewProps {
 export const ImportProgressView = ({
   progress,
 }: ImportProgressViewProps): ReactElement => {
-  const {screenLock} = useVault();
+  const vault = useVault();
   const {phase, wait, totalCount, remainingCount, retryingCount, failedCount} =
     progress;
   const unloadedCount = failedCount + retryingCount;
   const isWorking = phase === 'fetching' || phase === 'downloading';
   useFocusEffect(
-    useCallback(() => {
-      screenLock.setKeepAwake(isWorking);
-      return () => screenLock.setKeepAwake(false);
-    }, [isWorking, screenLock]),
+    useCallback(
+      () => (isWorking ? acquireKeepAwake(vault) : undefined),
+      [isWorking, vault],
+    ),
   );
   useAnnouncement(getImportTitle(progress));
 

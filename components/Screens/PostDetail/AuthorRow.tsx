@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {getAuthorName} from '../../../lib/Helpers/authorName';
 import {getAvatarUri} from '../../../lib/Services/Posts/readPosts';
 import {useVaultFilters} from '../../../lib/Stores/useVaultFilters';
 import {useVault} from '../../../lib/Stores/vaultContext';
@@ -18,7 +19,7 @@ export const AuthorRow = ({post}: AuthorRowProps): ReactElement => {
   const vault = useVault();
   const {filterByAuthor} = useVaultFilters();
   const {authorHandle} = post;
-  const name = post.authorName || authorHandle || 'Unknown author';
+  const name = getAuthorName(post);
   const author = (
     <>
       <Avatar uri={getAvatarUri(vault, post)} name={name} size={44} />

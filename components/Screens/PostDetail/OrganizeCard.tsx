@@ -4,7 +4,7 @@ import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {getUserMessage} from '../../../lib/Helpers/userError';
+import {reportFailure} from '../../../lib/Helpers/reportFailure';
 import {getCollection} from '../../../lib/Services/Organizing/collections';
 import {ratePosts} from '../../../lib/Services/Organizing/postEdits';
 import type {Vault} from '../../../lib/Services/Vault/vault';
@@ -39,7 +39,11 @@ export const OrganizeCard = ({
   const rate = (rating: number): Promise<void> =>
     ratePosts(vault, [post.id], rating).catch(error =>
       showToast({
-        message: getUserMessage(error, "Couldn't save the rating. Try again."),
+        message: reportFailure(
+          vault,
+          error,
+          "Couldn't save the rating. Try again.",
+        ),
       }),
     );
 

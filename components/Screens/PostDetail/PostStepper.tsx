@@ -3,12 +3,9 @@ import {faChevronUp} from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import {useCallback, type ReactElement} from 'react';
 import {getAdjacentPostIds} from '../../../lib/Services/Search/searchPosts';
 import type {Vault} from '../../../lib/Services/Vault/vault';
-import {useVaultQuery} from '../../../lib/Stores/useVaultQuery';
+import {ignoreChanges, useVaultQuery} from '../../../lib/Stores/useVaultQuery';
 import type {PostQuery} from '../../../types/postQuery';
 import {IconButton} from '../../Common/IconButton';
-
-/** The neighbors stay as they were on opening: rating a post moves it in a list that is sorted by rating. */
-const ignoreChange = (): boolean => false;
 
 interface PostStepperProps {
   postId: string;
@@ -27,7 +24,8 @@ export const PostStepper = ({
       (vault: Vault) => getAdjacentPostIds(vault, query, postId),
       [query, postId],
     ),
-    ignoreChange,
+    // The neighbors stay as they were on opening: rating a post moves it in a list that is sorted by rating.
+    ignoreChanges,
   );
   return (
     <>

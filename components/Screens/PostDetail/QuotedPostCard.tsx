@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {getAuthorName} from '../../../lib/Helpers/authorName';
 import {formatShortDate} from '../../../lib/Helpers/formatting';
 import {buildStatusUrl} from '../../../lib/Helpers/statusLinks';
 import {useOpenUrl} from '../../../lib/Stores/useOpenUrl';
@@ -24,7 +25,7 @@ export const QuotedPostCard = ({
 }: QuotedPostCardProps): ReactElement => {
   const {clock} = useVault();
   const openUrl = useOpenUrl();
-  const name = authorName || authorHandle || 'Unknown author';
+  const name = getAuthorName({authorName, authorHandle});
   return (
     <Card style={styles.card}>
       <Touchable

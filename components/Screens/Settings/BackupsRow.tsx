@@ -6,11 +6,9 @@ import {formatRelativeDateTime} from '../../../lib/Helpers/formatting';
 import {getSnapshotChanges} from '../../../lib/Services/Backups/backupContext';
 import {getCloudSyncStore} from '../../../lib/Services/Backups/cloudSync';
 import {listSnapshots} from '../../../lib/Services/Backups/snapshotList';
-import {useVaultQuery} from '../../../lib/Stores/useVaultQuery';
+import {ignoreChanges, useVaultQuery} from '../../../lib/Stores/useVaultQuery';
 import {useVault} from '../../../lib/Stores/vaultContext';
 import {Row} from '../../Common/Row';
-
-const ignorePostChanges = (): boolean => false;
 
 export const BackupsRow = (): ReactElement => {
   const vault = useVault();
@@ -19,10 +17,7 @@ export const BackupsRow = (): ReactElement => {
     getCloudSyncStore(vault),
     ({state}) => state === 'error',
   );
-  const {data: snapshots, reload} = useVaultQuery(
-    listSnapshots,
-    ignorePostChanges,
-  );
+  const {data: snapshots, reload} = useVaultQuery(listSnapshots, ignoreChanges);
   useEffect(() => getSnapshotChanges(vault).subscribe(reload), [vault, reload]);
 
   const getSubtitle = (): string => {

@@ -9,7 +9,7 @@ import {faWifi} from '@fortawesome/free-solid-svg-icons/faWifi';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
-import {getUserMessage} from '../../../lib/Helpers/userError';
+import {reportFailure} from '../../../lib/Helpers/reportFailure';
 import {updateSettings} from '../../../lib/Services/settings';
 import {showToast} from '../../../lib/Stores/toastStore';
 import {
@@ -43,7 +43,8 @@ export const SettingsScreen = (): ReactElement => {
   const applyChanges = (changes: Partial<Settings>): Promise<void> =>
     updateSettings(vault, changes).catch(error =>
       showToast({
-        message: getUserMessage(
+        message: reportFailure(
+          vault,
           error,
           "Couldn't save this setting. Try again.",
         ),

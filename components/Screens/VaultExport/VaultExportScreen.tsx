@@ -1,9 +1,5 @@
 import {faFileExport} from '@fortawesome/free-solid-svg-icons/faFileExport';
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useCallback, useState, type ReactElement} from 'react';
 import {listCollections} from '../../../lib/Services/Organizing/collections';
@@ -28,8 +24,7 @@ import {EmptyState} from '../../Common/EmptyState';
 import {ErrorState} from '../../Common/ErrorState';
 import {ProgressPanel} from '../../Common/ProgressPanel';
 import {Screen} from '../../Common/Screen';
-import {useAnnouncement} from '../../Common/useAnnouncement';
-import {ConfirmSheet} from '../../Modals/ConfirmSheet';
+import {LeaveConfirmation} from '../../Modals/LeaveConfirmation';
 import {ExportOverview} from './ExportOverview';
 import {ExportResultView} from './ExportResultView';
 import {ScopeRow} from './ScopeRow';
@@ -68,12 +63,6 @@ export const VaultExportScreen = ({
   >(
     "Couldn't write to this folder. Check that it has free space and is still connected, then export again. What was already copied is kept.",
   );
-  const failureMessage = state.status === 'failed' ? state.message : null;
-  useAnnouncement(failureMessage);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(state.status === 'running', event =>
-    setLeaveAction(event.data.action),
-  );
 
   const startExport = (): Promise<unknown> =>
     start(control =>
@@ -95,15 +84,11 @@ export const VaultExportScreen = ({
           detail="Keep Nuthatch open. If you cancel, the next export to this folder continues where this one stopped."
           onCancel={cancel}
         />
-        <ConfirmSheet
-          isVisible={leaveAction !== null}
-          onClose={() => setLeaveAction(null)}
+        <LeaveConfirmation
           title="Stop exporting?"
           message="The export isn't finished. An earlier export in this folder can still be imported."
           confirmLabel="Stop"
           cancelLabel="Keep exporting"
-          isDanger
-          onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}
         />
       </Screen>
     );
@@ -143,8 +128,8 @@ export const VaultExportScreen = ({
           />
         )
       }>
-      {failureMessage && (
-        <Banner tint="danger" title="Not exported" message={failureMessage} />
+      {state.status === 'failed' && (
+        <Banner tint="danger" title="Not exported" message={state.message} />
       )}
       <ScopeRow
         collections={data?.collections ?? []}

@@ -9,6 +9,7 @@ import {
   type TestDependencies,
   type TestVault,
 } from '../../support/testVault';
+import {disableActEnvironment} from './actEnvironment';
 import {createTestViews} from './testViews';
 
 // The first render of a test file also loads React Native's modules.
@@ -24,6 +25,7 @@ interface RenderOptions {
 
 /** Starts the app and does not wait for it: for tests of the startup itself. */
 export const mountApp = (dependencies: TestDependencies) => {
+  disableActEnvironment();
   const {views, ...viewHandles} = createTestViews();
   const openConnections = new Set();
   const databaseDriver = {

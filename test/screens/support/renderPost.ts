@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildAppLink} from '../../../lib/Helpers/statusLinks';
 import {
   createTestDependencies,
@@ -29,9 +29,4 @@ export const renderPost = async (
   });
   await screen.findByTestId(`post-${statusId}`);
   return app;
-};
-
-export const pressControl = async (name: string | RegExp, role = 'button') => {
-  const control = await screen.findByRole(role, {name, disabled: false});
-  await act(async () => fireEvent.press(control));
 };
