@@ -2,7 +2,7 @@ import type {JobOptions, JobPriority} from '../../types/jobs';
 import type {MediaItem} from '../../types/post';
 import type {SqlExecutor} from './database';
 import {JOB_CONFLICT_CLAUSE} from './jobs';
-import type {PostSet} from './postSet';
+import {buildMembershipCondition, type PostSet} from './postSet';
 
 export type DownloadJob = {
   id: number;
@@ -32,8 +32,8 @@ export const enqueueDownloadJobs = async (
   ): Promise<number> =>
     transaction.run(
       `INSERT INTO download_jobs (kind, mediaId, priority, isWifiOnly)
-       SELECT '${kind}', media_items.id, ?, ? FROM posts JOIN media_items ON postId = posts.id
-       WHERE posts.id IN (${posts.sql}) AND ${condition}
+       SELECT '${kind}', media_items.id, ?, ? FROM posts CROSS JOIN media_items ON postId = posts.id
+       WHERE ${buildMembershipCondition(posts)} AND ${condition}
        ORDER BY posts.rowId, isQuoted, sortIndex
        ${JOB_CONFLICT_CLAUSE}`,
       parameters,
@@ -45,7 +45,7 @@ export const enqueueDownloadJobs = async (
   await transaction.run(
     `INSERT INTO download_jobs (kind, avatarUrl, priority, isWifiOnly)
      SELECT DISTINCT 'avatar', avatarUrl, ?, ? FROM posts
-     WHERE id IN (${posts.sql}) AND +avatarUrl IS NOT NULL AND avatarPath IS NULL
+     WHERE ${buildMembershipCondition(posts)} AND +avatarUrl IS NOT NULL AND avatarPath IS NULL
      ${JOB_CONFLICT_CLAUSE}`,
     parameters,
   );

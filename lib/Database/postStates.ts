@@ -1,7 +1,7 @@
 import type {MediaKind} from '../../types/post';
 import {derivePostState, type PostStateInputs} from '../Helpers/postState';
 import type {SqlExecutor} from './database';
-import type {PostSet} from './postSet';
+import {buildMembershipCondition, type PostSet} from './postSet';
 
 /** The bits of `posts.mediaKindMask`. */
 export const MEDIA_KIND_BITS: Record<MediaKind, number> = {
@@ -33,7 +33,7 @@ export const refreshPostStates = async (
        (SELECT json_group_array(DISTINCT json_object('kind', kind, 'status', status, 'errorCode', errorCode))
         FROM media_items WHERE postId = posts.id) AS mediaJson,
        json_group_array(rowId) AS rowIdsJson
-     FROM posts WHERE id IN (${posts.sql})
+     FROM posts WHERE ${buildMembershipCondition(posts)}
      GROUP BY 1, 2, 3, 4`,
     posts.parameters,
   );

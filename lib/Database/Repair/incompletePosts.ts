@@ -1,6 +1,6 @@
 import {ContentLevel} from '../../../types/content';
 import type {SqlExecutor} from '../database';
-import type {PostSet} from '../postSet';
+import {filterPosts, type PostSet} from '../postSet';
 
 const MISSING_MEDIA = `
   main.media_items CROSS JOIN main.posts ON posts.id = postId WHERE status = 'missing' AND deleted = 0`;
@@ -25,19 +25,14 @@ export const selectPostsWithMissingMedia = async (
 };
 
 /** Enqueuing a job again would lift its Wi-Fi restriction, so these are the posts that may get new ones. */
-export const excludeQueuedPosts = (posts: PostSet): PostSet => ({
-  sql: `${posts.sql}
-        EXCEPT SELECT postId FROM main.fetch_jobs
-        EXCEPT SELECT postId FROM main.download_jobs AS job CROSS JOIN main.media_items AS item ON item.id = mediaId
-          WHERE job.kind = 'media'`,
-  parameters: posts.parameters,
-});
-
-/** One scan in storage order is several times faster than a lookup of each id of a large set. */
-const filterPosts = (posts: PostSet, condition: string): PostSet => ({
-  sql: `SELECT id FROM main.posts NOT INDEXED WHERE (${condition}) AND +id IN (${posts.sql})`,
-  parameters: posts.parameters,
-});
+export const excludeQueuedPosts = (posts: PostSet): PostSet =>
+  filterPosts(
+    posts,
+    `posts.id NOT IN (SELECT postId FROM main.fetch_jobs)
+     AND posts.id NOT IN (
+       SELECT postId FROM main.download_jobs AS job CROSS JOIN main.media_items AS item ON item.id = mediaId
+       WHERE job.kind = 'media')`,
+  );
 
 export const filterUnfetchedPosts = (posts: PostSet): PostSet =>
   filterPosts(posts, `fetchOutcome <> 'fetched'`);
@@ -49,5 +44,5 @@ export const filterPostsLackingImages = (posts: PostSet): PostSet =>
   filterPosts(
     posts,
     `(avatarUrl IS NOT NULL AND avatarPath IS NULL)
-     OR id IN (SELECT postId FROM main.media_items WHERE thumbnailUrl IS NOT NULL AND thumbnailPath IS NULL)`,
+     OR EXISTS (SELECT 1 FROM main.media_items WHERE postId = posts.id AND thumbnailUrl IS NOT NULL AND thumbnailPath IS NULL)`,
   );
