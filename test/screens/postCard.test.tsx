@@ -52,6 +52,20 @@ test('an article shows its title and preview instead of its URL', async () => {
   expect(screen.getByText('Where to go.')).toBeOnTheScreen();
 });
 
+test.each([
+  [[], 'See example.test/a'],
+  [['example'], 'See example.test/a'],
+  [['https://ex'], 'See https://example.test/a'],
+])('with the terms %j, a link shows as "%s"', async (terms, expectedText) => {
+  await renderCard(
+    SAMPLE_POSTS.textOnly,
+    {text: 'See https://example.test/a'},
+    terms,
+  );
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('right-to-left text is aligned to the right', async () => {
   await renderCard(SAMPLE_POSTS.textOnly, {text: 'مرحبا'});
 

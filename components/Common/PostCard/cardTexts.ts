@@ -34,6 +34,16 @@ const omitArticleHeading = (post: Post): Post =>
       }
     : post;
 
+/** Shortens links as Post Detail does, except where a search term matches the scheme. */
+const omitUrlSchemes = (text: string, terms: readonly string[]): string => {
+  const ranges = findMatchRanges(text, terms);
+  return text.replace(/https?:\/\/(?=\S)/g, (scheme, index: number) =>
+    ranges.some(({start, end}) => start < index + scheme.length && end > index)
+      ? scheme
+      : '',
+  );
+};
+
 /** `terms` is a result of `getSearchTerms`. */
 export const getCardTexts = (
   post: Post,
@@ -53,7 +63,7 @@ export const getCardTexts = (
         ? matchText(`@${post.authorHandle}`)
         : null,
     articleTitle: post.article && matchText(post.article.title),
-    excerpt: matchText(excerpt.text),
+    excerpt: matchText(omitUrlSchemes(excerpt.text, terms)),
     excerptSource: excerpt.source,
     matchingTagNames: post.tags
       .map(tag => tag.name)

@@ -40,8 +40,8 @@ export const BackupsScreen = (): ReactElement => {
       <CloudSyncCard />
       <SectionTitle>Snapshots</SectionTitle>
       <AppText variant="secondary" tone="muted">
-        Tap one to restore it. Snapshots hold your posts, ratings, notes, tags
-        and collections, but never videos, photos or your X sign-in.
+        Snapshots hold your posts, ratings, notes, tags and collections, but
+        never videos, photos or your X sign-in.
       </AppText>
       <SnapshotList
         isVaultEmpty={isVaultEmpty}

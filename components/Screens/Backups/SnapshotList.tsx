@@ -10,6 +10,7 @@ import {
 } from '../../../lib/Helpers/formatting';
 import {useVault} from '../../../lib/Stores/vaultContext';
 import type {SnapshotSummary} from '../../../types/snapshot';
+import {AppText} from '../../Common/AppText';
 import {Banner} from '../../Common/Banner';
 import {Row} from '../../Common/Row';
 import {RowGroup} from '../../Common/RowGroup';
@@ -72,6 +73,11 @@ export const SnapshotList = ({
           />
         )}
       </RowGroup>
+      {snapshots.length > 0 && (
+        <AppText variant="secondary" tone="muted">
+          Tap a snapshot to restore it.
+        </AppText>
+      )}
       <CloudListingNotice listing={cloudListing} />
     </>
   );
