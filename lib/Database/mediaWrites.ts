@@ -70,3 +70,15 @@ export const resetInterruptedMedia = async (
   );
   return rows.map(row => row.postId);
 };
+
+export const hasRemoteUrl = async (
+  executor: SqlExecutor,
+  mediaId: string,
+  remoteUrl: string,
+): Promise<boolean> => {
+  const rows = await executor.query(
+    'SELECT 1 FROM media_items WHERE id = ? AND remoteUrl = ?',
+    [mediaId, remoteUrl],
+  );
+  return rows.length > 0;
+};

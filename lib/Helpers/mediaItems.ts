@@ -8,6 +8,10 @@ export const MEDIA_KIND_LABELS: Record<MediaKind, string> = {
 };
 
 /** X stores a GIF as MP4. An imported post can hold a real GIF file, which no video player opens. */
+export const isLocalVideoFile = (kind: MediaKind, localPath: string): boolean =>
+  kind !== 'image' && !localPath.endsWith('.gif');
+
+/** For the local file or, with none, the remote one. */
 export const isVideoFile = ({
   kind,
   localPath,
@@ -15,7 +19,7 @@ export const isVideoFile = ({
 }: MediaItem): boolean =>
   localPath === null
     ? getMediaExtension(remoteUrl, kind) === 'mp4'
-    : kind !== 'image' && !localPath.endsWith('.gif');
+    : isLocalVideoFile(kind, localPath);
 
 /** The accessible name: `Image`, or `Image: ` and the alt text. */
 export const describeMediaItem = ({kind, altText}: MediaItem): string =>

@@ -7,6 +7,7 @@ import {
 import {createPostSet} from '../../Database/postSet';
 import {throwIfCancelled} from '../../Helpers/cancellation';
 import {formatBytes} from '../../Helpers/formatting';
+import {isLocalVideoFile} from '../../Helpers/mediaItems';
 import {UserError} from '../../Helpers/userError';
 import type {Vault} from '../Vault/vault';
 import {convertToGif} from './convertToGif';
@@ -95,7 +96,9 @@ const exportItems = async (
     media: ExportableMedia,
     index: number,
   ): Promise<string> => {
-    const isConvertingGif = media.kind === 'gif' && destination !== 'photos';
+    const isVideo = isLocalVideoFile(media.kind, media.localPath);
+    const isConvertingGif =
+      media.kind === 'gif' && isVideo && destination !== 'photos';
     const sourcePath = `${vault.directories.media}/${media.localPath}`;
     const path = `${directory}/${buildExportFileName(media, isConvertingGif)}`;
     const reportProgress = (itemProgress: number): void =>
@@ -118,10 +121,7 @@ const exportItems = async (
       await vault.fileSystem.copyFile(sourcePath, path);
     }
     if (destination === 'photos') {
-      await vault.photoLibrary.addFile(
-        path,
-        media.kind === 'image' ? 'photo' : 'video',
-      );
+      await vault.photoLibrary.addFile(path, isVideo ? 'video' : 'photo');
       await vault.fileSystem.remove(path);
     }
     return path;
@@ -143,7 +143,7 @@ const exportItems = async (
   return paths;
 };
 
-/** Exports the archived media. A GIF goes to Photos as its MP4, and elsewhere as a GIF file. */
+/** Exports the archived media. A GIF that is stored as MP4 goes to Photos as a video, and elsewhere as a GIF file. */
 export const exportMedia = async (
   vault: Vault,
   {postIds, mediaId}: ExportSelection,

@@ -3,6 +3,7 @@ import type {SqlExecutor} from '../../Database/database';
 import type {DownloadJob} from '../../Database/downloadJobs';
 import {delayJob, deleteJob, hasJob} from '../../Database/jobs';
 import {
+  hasRemoteUrl,
   setAvatarPath,
   setMediaStatus,
   setThumbnailPath,
@@ -13,6 +14,7 @@ import {
   buildMediaFileName,
   buildThumbnailFileName,
 } from '../../Helpers/fileNames';
+import {getMediaExtension} from '../../Helpers/mediaUrls';
 import {updatePosts} from '../Vault/updatePosts';
 import type {Vault} from '../Vault/vault';
 import {createTemporaryPath} from '../Vault/vaultFiles';
@@ -128,6 +130,13 @@ const recordFailure = (
         notBeforeMs: vault.clock.now() + delayMs,
       });
 
+    if (
+      job.kind === 'media' &&
+      !(await hasRemoteUrl(transaction, job.mediaId, job.url))
+    ) {
+      // A fetch replaced the URL during the attempt, so the job stays due.
+      return;
+    }
     if (errorCode === 'network' && wasInterrupted) {
       await delayBy(RETRY_DELAYS_MS[0], job.attemptCount);
     } else if (
@@ -159,7 +168,9 @@ const transferJobFile = async (
   };
   onProgress(0);
   const mediaType =
-    job.kind === 'media' && job.mediaKind !== 'image' ? 'video' : 'image';
+    job.kind === 'media' && getMediaExtension(job.url, job.mediaKind) === 'mp4'
+      ? 'video'
+      : 'image';
   const [result] = await Promise.all([
     transferFile(vault, {
       url: job.url,
