@@ -9,7 +9,7 @@ const HTML_ENTITIES: Record<string, string> = {
 };
 
 /** Decodes in one pass, so `&amp;lt;` becomes `&lt;`. X escapes no other character. */
-export const decodeHtmlEntities = (text: string): string =>
+const decodeHtmlEntities = (text: string): string =>
   text.replace(/&(?:amp|gt|lt);/g, entity => HTML_ENTITIES[entity]);
 
 /** The Relay schema gives only `indices`, which count code points of the escaped text. */

@@ -41,7 +41,7 @@ const createExecutor = (connection: DatabaseConnection): SqlExecutor => ({
     (await connection.execute(sql, parameters)).changedRowCount,
 });
 
-export const createDatabase = (connection: DatabaseConnection): Database => {
+const createDatabase = (connection: DatabaseConnection): Database => {
   const executor = createExecutor(connection);
   const connectionMutex = new Mutex();
   const writeMutex = new Mutex();

@@ -86,20 +86,29 @@ export const deletePostRows = async (
      SELECT id, ?, isMediaKept FROM posts WHERE id IN (${posts.sql})`,
     [deletedAt, ...posts.parameters],
   );
+  // Avatar jobs have no foreign key, because posts share them.
+  await transaction.run(
+    `DELETE FROM download_jobs
+     WHERE avatarUrl IN (SELECT avatarUrl FROM posts WHERE id IN (${posts.sql}))
+       AND NOT EXISTS (
+         SELECT 1 FROM posts WHERE avatarUrl = download_jobs.avatarUrl AND +id NOT IN (${posts.sql}))`,
+    [...posts.parameters, ...posts.parameters],
+  );
   await transaction.run(
     `DELETE FROM posts WHERE id IN (${posts.sql})`,
     posts.parameters,
   );
 };
 
-/** Whether the post was purged and its files were kept. */
-export const hasKeptMedia = async (
+/** Those of `posts` that were purged with their media kept or, with `isMediaKept` false, removed. */
+export const selectPurgedPostIds = async (
   executor: SqlExecutor,
-  postId: string,
-): Promise<boolean> => {
-  const rows = await executor.query(
-    'SELECT 1 FROM tombstones WHERE postId = ? AND isMediaKept',
-    [postId],
+  posts: PostSet,
+  {isMediaKept}: {isMediaKept: boolean},
+): Promise<string[]> => {
+  const rows = await executor.query<{postId: string}>(
+    `SELECT postId FROM tombstones WHERE postId IN (${posts.sql}) AND isMediaKept = ?`,
+    [...posts.parameters, Number(isMediaKept)],
   );
-  return rows.length > 0;
+  return rows.map(row => row.postId);
 };

@@ -10,37 +10,48 @@ export interface FetchJob extends JobOptions {
   attemptCount: number;
 }
 
-/** Enqueues the posts that await a fetch or failed by `network`. Other refusals are final. */
-export const enqueueFetchJobs = async (
+const insertFetchJobs = async (
   transaction: SqlExecutor,
   posts: PostSet,
   {priority, isWifiOnly}: JobOptions,
+  condition: string,
 ): Promise<void> => {
   await transaction.run(
     `INSERT INTO fetch_jobs (postId, priority, isWifiOnly)
      SELECT id, ?, ? FROM posts
-     WHERE id IN (${posts.sql}) AND fetchOutcome IN ('pending', 'network')
+     WHERE id IN (${posts.sql}) AND ${condition}
      ORDER BY rowId
      ${JOB_CONFLICT_CLAUSE}`,
     [priority, Number(isWifiOnly), ...posts.parameters],
   );
 };
 
-/** Enqueues the fetched posts whose text is truncated or whose media URL no longer works. */
-export const enqueueRefetchJobs = async (
+/** Enqueues the posts that await a fetch or failed by `network`. Other refusals are final. */
+export const enqueueFetchJobs = (
   transaction: SqlExecutor,
   posts: PostSet,
-  {priority, isWifiOnly}: JobOptions,
-): Promise<void> => {
-  await transaction.run(
-    `INSERT INTO fetch_jobs (postId, priority, isWifiOnly)
-     SELECT id, ?, ? FROM posts
-     WHERE id IN (${posts.sql}) AND fetchOutcome = 'fetched'
-       AND (contentLevel = ${ContentLevel.truncated} OR hasUnsupportedMedia OR failReason = 'not_found')
-     ${JOB_CONFLICT_CLAUSE}`,
-    [priority, Number(isWifiOnly), ...posts.parameters],
+  options: JobOptions,
+): Promise<void> =>
+  insertFetchJobs(
+    transaction,
+    posts,
+    options,
+    `fetchOutcome IN ('pending', 'network')`,
   );
-};
+
+/** Enqueues the fetched posts whose text is truncated or whose media URL no longer works. */
+export const enqueueRefetchJobs = (
+  transaction: SqlExecutor,
+  posts: PostSet,
+  options: JobOptions,
+): Promise<void> =>
+  insertFetchJobs(
+    transaction,
+    posts,
+    options,
+    `fetchOutcome = 'fetched'
+     AND (contentLevel = ${ContentLevel.truncated} OR hasUnsupportedMedia OR failReason = 'not_found')`,
+  );
 
 const FETCH_JOB_SELECT = `
   SELECT fetch_jobs.id, postId, priority, isWifiOnly, attemptCount

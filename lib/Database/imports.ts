@@ -17,18 +17,6 @@ export const selectContentLevels = async (
   return new Map(rows.map(row => [row.id, row.contentLevel]));
 };
 
-/** Those of `posts` that were purged with their media kept. */
-export const selectKeptPostIds = async (
-  executor: SqlExecutor,
-  posts: PostSet,
-): Promise<string[]> => {
-  const rows = await executor.query<{postId: string}>(
-    `SELECT postId FROM tombstones WHERE postId IN (${posts.sql}) AND isMediaKept`,
-    posts.parameters,
-  );
-  return rows.map(row => row.postId);
-};
-
 /** Cancels the bulk fetches of those of `posts` that have received their content from an import. */
 export const deleteNeedlessFetchJobs = async (
   transaction: SqlExecutor,

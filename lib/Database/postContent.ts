@@ -19,6 +19,9 @@ const UPDATE_CONTENT_SQL = `
   FROM (SELECT value AS record, value ->> 'id' AS postId, value ->> 'contentLevel' AS newLevel FROM json_each(?))
   WHERE posts.id = postId AND newLevel >= contentLevel`;
 
+/** A download error describes one URL, so it ends when another URL replaces that one. */
+const IS_ERROR_OBSOLETE = `status = 'error' AND excluded.remoteUrl NOT IN ('', remoteUrl)`;
+
 // Runs after UPDATE_CONTENT_SQL, so equal levels identify the records that were applied.
 const UPSERT_MEDIA_SQL = `
   INSERT INTO media_items
@@ -36,6 +39,8 @@ const UPSERT_MEDIA_SQL = `
     kind = excluded.kind,
     isQuoted = excluded.isQuoted,
     remoteUrl = coalesce(nullif(excluded.remoteUrl, ''), remoteUrl),
+    status = iif(${IS_ERROR_OBSOLETE}, 'pending', status),
+    errorCode = iif(${IS_ERROR_OBSOLETE}, NULL, errorCode),
     thumbnailUrl = coalesce(excluded.thumbnailUrl, thumbnailUrl),
     width = coalesce(nullif(excluded.width, 0), width),
     height = coalesce(nullif(excluded.height, 0), height),

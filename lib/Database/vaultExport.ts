@@ -1,6 +1,5 @@
 import type {SqlExecutor} from './database';
 import {DELETED_POST_IDS_SQL} from './memberships';
-import type {PostSet} from './postSet';
 
 /** The vault's directories that an export copies. It uses the same names. */
 export type FileDirectory = 'media' | 'thumbnails' | 'avatars';
@@ -69,18 +68,6 @@ export const selectExportedMediaTotals = async (
     [collectionId],
   );
   return totals;
-};
-
-/** Those of `posts` that the user deleted together with their media. */
-export const selectDiscardedPostIds = async (
-  executor: SqlExecutor,
-  posts: PostSet,
-): Promise<string[]> => {
-  const rows = await executor.query<{postId: string}>(
-    `SELECT postId FROM tombstones WHERE postId IN (${posts.sql}) AND NOT isMediaKept`,
-    posts.parameters,
-  );
-  return rows.map(row => row.postId);
 };
 
 export const dropExportedFileTable = async (

@@ -1,3 +1,4 @@
+import {JobPriority} from '../../../types/jobs';
 import type {MediaKind} from '../../../types/post';
 import type {SqlExecutor} from '../database';
 import type {PostSet} from '../postSet';
@@ -98,6 +99,20 @@ export const connectMediaFiles = (
     [JSON.stringify(files)],
   );
 
+/** Cancels the downloads of the media that is `done`. */
+export const deleteNeedlessMediaJobs = async (
+  transaction: SqlExecutor,
+): Promise<void> => {
+  await transaction.run(
+    `DELETE FROM main.download_jobs
+     WHERE kind = 'media' AND (SELECT status FROM main.media_items WHERE id = mediaId) = 'done'`,
+  );
+};
+
+/** A post keeps its queued fetch when a restore supplies its content first. */
+const IS_FETCH_DUE = `(fetchOutcome IN ('pending', 'network') OR EXISTS (
+  SELECT 1 FROM main.fetch_jobs WHERE postId = posts.id AND priority < ${JobPriority.refetch}))`;
+
 /** Requested media is missing when no download, and no fetch that would start one, is due. */
 export const markUnqueuedMediaMissing = async (
   transaction: SqlExecutor,
@@ -106,7 +121,7 @@ export const markUnqueuedMediaMissing = async (
   await transaction.run(
     `UPDATE main.media_items AS item SET status = 'missing'
      WHERE status IN ('pending', 'downloading') AND +postId IN (${posts.sql})
-       AND (SELECT isArchiveRequested AND (item.remoteUrl = '' OR fetchOutcome NOT IN ('pending', 'network'))
+       AND (SELECT isArchiveRequested AND (item.remoteUrl = '' OR NOT ${IS_FETCH_DUE})
             FROM main.posts WHERE id = item.postId)
        AND NOT EXISTS (SELECT 1 FROM main.download_jobs WHERE mediaId = item.id AND kind = 'media')`,
     posts.parameters,

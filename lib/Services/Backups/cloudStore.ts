@@ -7,7 +7,7 @@ import type {
 } from '../../../types/snapshot';
 import {UserError} from '../../Helpers/userError';
 import type {Vault} from '../Vault/vault';
-import {createTemporaryPath} from '../Vault/vaultFiles';
+import {runWithTemporaryPath} from '../Vault/vaultFiles';
 import {
   copyManifestToLocal,
   copySnapshotToExternal,
@@ -51,8 +51,7 @@ const readCloudSnapshot = async (
   if (!names.has(MANIFEST_NAME)) {
     return null;
   }
-  const localDirectory = createTemporaryPath(vault);
-  try {
+  return runWithTemporaryPath(vault, async localDirectory => {
     const manifest = await copyManifestToLocal(vault.fileSystem, {
       externalDirectory,
       relativePath,
@@ -62,9 +61,7 @@ const readCloudSnapshot = async (
     return manifest.id === snapshotId && manifest.scope === 'vault'
       ? {manifest, isComplete}
       : null;
-  } finally {
-    await vault.fileSystem.remove(localDirectory);
-  }
+  });
 };
 
 const listCloudSnapshots = async (

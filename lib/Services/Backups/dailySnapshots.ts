@@ -52,7 +52,7 @@ const takeDailySnapshot = async (vault: Vault): Promise<void> => {
   }
 };
 
-const reportFailure = (vault: Vault, error: unknown): void => {
+const showFailureNotice = (vault: Vault, error: unknown): void => {
   vault.logError(error);
   showNotice(vault, {
     id: FAILURE_NOTICE_ID,
@@ -81,7 +81,7 @@ export const startDailySnapshots = (vault: Vault): BackgroundTask => {
         return DAILY_SNAPSHOT_DELAY_MS;
       }
       await takeDailySnapshot(vault).catch(error =>
-        reportFailure(vault, error),
+        showFailureNotice(vault, error),
       );
       return CHECK_INTERVAL_MS;
     },

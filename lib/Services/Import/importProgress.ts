@@ -1,8 +1,10 @@
 import type {ImportCounts} from '../../../types/import';
 import {clearImportPosts, selectImportCounts} from '../../Database/imports';
+import {isImportFinished} from '../../Helpers/importStatus';
 import {FETCH_INTERVAL_MS} from '../Queues/fetchQueue';
 import {updateSettings} from '../settings';
 import type {Vault} from '../Vault/vault';
+import {startWorker, type BackgroundTask} from '../Vault/worker';
 
 /** Assumed, for the request that precedes each interval of the fetch queue. */
 const TYPICAL_FETCH_MS = 600;
@@ -19,9 +21,26 @@ export const setImportPaused = (
   isBulkFetchPaused: boolean,
 ): Promise<void> => updateSettings(vault, {isBulkFetchPaused});
 
-/** Closes the summary of a finished import. A pause must end with it, or nothing could end it later. */
+/** Closes the summary of a finished import. */
 export const dismissImport = async (vault: Vault): Promise<void> => {
-  await setImportPaused(vault, false);
   await clearImportPosts(vault.database);
   vault.changes.emit({postIds: []});
 };
+
+/**
+ * Ends a pause whose import has finished or has lost its posts. No screen offers Resume then, and the
+ * pause would hold the bulk jobs of a later restore or repair.
+ */
+export const startImportPauseMonitor = (vault: Vault): BackgroundTask =>
+  startWorker(vault, {
+    subscribe: wake => [vault.changes.subscribe(wake)],
+    runStep: async () => {
+      if (vault.settings.getState().isBulkFetchPaused) {
+        const counts = await getImportCounts(vault);
+        if (counts.totalCount === 0 || isImportFinished(counts)) {
+          await setImportPaused(vault, false);
+        }
+      }
+      return null;
+    },
+  });

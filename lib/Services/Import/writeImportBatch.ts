@@ -10,7 +10,10 @@ import {
   findOrCreateCollection,
 } from '../../Database/collections';
 import type {SqlExecutor} from '../../Database/database';
-import {unmarkPostsDeleted} from '../../Database/deletions';
+import {
+  selectPurgedPostIds,
+  unmarkPostsDeleted,
+} from '../../Database/deletions';
 import {enqueueDownloadJobs} from '../../Database/downloadJobs';
 import {enqueueFetchJobs, enqueueRefetchJobs} from '../../Database/fetchJobs';
 import {
@@ -18,7 +21,6 @@ import {
   insertImportPosts,
   reverseJobOrder,
   selectContentLevels,
-  selectKeptPostIds,
 } from '../../Database/imports';
 import {storeContentRecords} from '../../Database/postContent';
 import {createPostSet, type PostSet} from '../../Database/postSet';
@@ -98,7 +100,9 @@ export const writeImportBatch = (
     vault,
     batch.map(post => post.statusId),
     async (transaction, posts) => {
-      const keptIds = await selectKeptPostIds(transaction, posts);
+      const keptIds = await selectPurgedPostIds(transaction, posts, {
+        isMediaKept: true,
+      });
       const links = batch.map(({statusId, url}) => ({statusId, url}));
       const newPosts = createPostSet(
         await insertPosts(transaction, links, savedAt),

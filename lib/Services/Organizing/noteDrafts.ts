@@ -1,5 +1,5 @@
 import {createStore} from 'zustand/vanilla';
-import {getUserMessage, UserError} from '../../Helpers/userError';
+import {reportFailure} from '../../Helpers/reportFailure';
 import {memoizePerVault, type Vault} from '../Vault/vault';
 import {setPostNote} from './postEdits';
 
@@ -44,10 +44,7 @@ const writeNote = async (
     await setPostNote(vault, postId, text);
     return null;
   } catch (error) {
-    if (!(error instanceof UserError)) {
-      vault.logError(error);
-    }
-    return getUserMessage(error, "Couldn't save this note. Try again.");
+    return reportFailure(vault, error, "Couldn't save this note. Try again.");
   }
 };
 

@@ -56,11 +56,6 @@ export const listTagsOfPosts = async (
     tag => tag.postCount > 0,
   );
 
-export const findTagByName = (
-  vault: Vault,
-  name: string,
-): Promise<Tag | null> => selectTagByName(vault.database, name);
-
 /**
  * Names that contain `typedText`, those that start with it first: the hashtags of a single post,
  * then the existing tags by use. A tag that all the posts have is omitted.

@@ -18,7 +18,7 @@ import {getPostFilePath} from './postFiles';
 const PURGE_BATCH_SIZE = 50;
 
 /** The file can exist without `localPath`, as when media kept from a deleted post is saved again. */
-export const getMediaFilePath = (vault: Vault, media: MediaFileRow): string =>
+const getMediaFilePath = (vault: Vault, media: MediaFileRow): string =>
   `${vault.directories.media}/${media.localPath ?? buildMediaFileName(media)}`;
 
 const removePostFiles = async (

@@ -1,5 +1,8 @@
 import {JobPriority} from '../../../types/jobs';
-import {hasKeptMedia, unmarkPostsDeleted} from '../../Database/deletions';
+import {
+  selectPurgedPostIds,
+  unmarkPostsDeleted,
+} from '../../Database/deletions';
 import {enqueueDownloadJobs} from '../../Database/downloadJobs';
 import {enqueueFetchJobs} from '../../Database/fetchJobs';
 import {insertPosts, setArchiveRequested} from '../../Database/postWrites';
@@ -36,7 +39,9 @@ export const savePost = async (
     throw new UserError('Not a post link');
   }
   return updatePosts(vault, [link.statusId], async (transaction, posts) => {
-    const wasMediaKept = await hasKeptMedia(transaction, link.statusId);
+    const keptIds = await selectPurgedPostIds(transaction, posts, {
+      isMediaKept: true,
+    });
     const insertedIds = await insertPosts(
       transaction,
       [link],
@@ -48,9 +53,9 @@ export const savePost = async (
     } else {
       await unmarkPostsDeleted(transaction, posts);
     }
-    if (wasMediaKept) {
+    if (keptIds.length > 0) {
       // X may no longer have the post, so its kept files come first.
-      await restoreKeptFiles(vault, transaction, [link.statusId]);
+      await restoreKeptFiles(vault, transaction, keptIds);
     }
     // For an imported post that still waits in a queue, this moves its jobs to the front.
     await enqueueFetchJobs(transaction, posts, USER_JOB_OPTIONS);

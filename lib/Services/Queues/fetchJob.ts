@@ -78,9 +78,12 @@ export const recordFetchResult = (
     if (result.outcome === 'post') {
       await storeContentRecords(transaction, [buildContentRecord(result)]);
       await writePostFiles(vault, transaction, posts);
-      await enqueueDownloadJobs(transaction, posts, job);
     } else {
       await setFetchOutcome(transaction, posts, result.outcome);
+    }
+    // Also after a refusal: a restored post has media URLs, and X's media hosts can still serve them.
+    if (result.outcome !== 'network') {
+      await enqueueDownloadJobs(transaction, posts, job);
     }
     await rescheduleJob(vault, transaction, job, result);
   });

@@ -18,7 +18,7 @@ export const downloadMissingMedia = async (vault: Vault): Promise<number> => {
     const posts = await selectPostsWithMissingMedia(transaction);
     await resetUnavailableMedia(transaction, posts);
     await enqueueDownloadJobs(transaction, posts, {
-      priority: JobPriority.bulk,
+      priority: JobPriority.selection,
       isWifiOnly: false,
     });
     await refreshPostStates(transaction, posts);

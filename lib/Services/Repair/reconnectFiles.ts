@@ -12,6 +12,7 @@ import {
 import {
   connectMediaFiles,
   createFileTables,
+  deleteNeedlessMediaJobs,
   disconnectAbsentMedia,
   dropFileTables,
   insertPresentFiles,
@@ -138,6 +139,7 @@ export const reconnectFiles = async (
   );
   await disconnectAbsentMedia(transaction, posts);
   const reconnectedCount = await connectPresentMedia(vault, transaction, posts);
+  await deleteNeedlessMediaJobs(transaction);
   await markUnqueuedMediaMissing(transaction, posts);
   await reconnectThumbnails(transaction, posts);
   await dropFileTables(transaction);

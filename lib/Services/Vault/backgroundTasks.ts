@@ -1,5 +1,6 @@
 import {startCloudSync} from '../Backups/cloudSync';
 import {startDailySnapshots} from '../Backups/dailySnapshots';
+import {startImportPauseMonitor} from '../Import/importProgress';
 import {startPurging} from '../Posts/deletePosts';
 import {startDownloadQueue} from '../Queues/downloadQueue';
 import {startFetchQueue} from '../Queues/fetchQueue';
@@ -16,6 +17,7 @@ const TASK_STARTERS: ((vault: Vault) => BackgroundTask)[] = [
   startShareQueue,
   startFetchQueue,
   startDownloadQueue,
+  startImportPauseMonitor,
   startSearchIndexing,
   startDailySnapshots,
   startCloudSync,

@@ -38,6 +38,20 @@ export interface VaultFiles {
 export const createTemporaryPath = ({directories}: VaultFiles): string =>
   `${directories.temporary}/${createUuid()}.part`;
 
+/** Passes a path in the temporary directory to `work`, and removes it afterwards. */
+export const runWithTemporaryPath = async <Result>(
+  files: VaultFiles,
+  work: (temporaryPath: string) => Promise<Result>,
+): Promise<Result> => {
+  const temporaryPath = createTemporaryPath(files);
+  try {
+    return await work(temporaryPath);
+  } finally {
+    // The next launch empties the temporary directory.
+    await files.fileSystem.remove(temporaryPath).catch(() => undefined);
+  }
+};
+
 /** After a failure or a kill, `path` is the old file, the new file or absent, but never partial. */
 export const writeTextAtomically = async (
   files: VaultFiles,

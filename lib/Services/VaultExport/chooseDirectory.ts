@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import type {ExternalDirectory} from '../../../types/files';
 import type {Collection} from '../../../types/post';
+import {selectPurgedPostIds} from '../../Database/deletions';
 import {createPostSet} from '../../Database/postSet';
-import {selectDiscardedPostIds} from '../../Database/vaultExport';
 import {loadInstallationId} from '../Backups/installation';
 import {parseMediaFileNames} from '../Repair/mediaFileNames';
 import type {Vault} from '../Vault/vault';
@@ -25,9 +25,10 @@ const wouldLoseMedia = async (
     const {staleNames} = await listGroup(vault, directory, collectionId, group);
     const staleFiles = parseMediaFileNames(staleNames);
     const discardedIds = new Set(
-      await selectDiscardedPostIds(
+      await selectPurgedPostIds(
         vault.database,
         createPostSet(staleFiles.map(file => file.postId)),
+        {isMediaKept: false},
       ),
     );
     for (const {postId, name} of staleFiles) {

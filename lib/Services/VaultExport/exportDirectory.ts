@@ -3,7 +3,7 @@ import type {ExternalDirectory} from '../../../types/files';
 import {readJsonFile} from '../Backups/jsonFiles';
 import {MAX_FILE_BYTES} from '../Backups/manifest';
 import type {Vault} from '../Vault/vault';
-import {createTemporaryPath, type VaultFiles} from '../Vault/vaultFiles';
+import {runWithTemporaryPath, type VaultFiles} from '../Vault/vaultFiles';
 
 /** An export's root inside a picked directory. */
 export interface ExportDirectory {
@@ -19,20 +19,6 @@ export const resolvePath = (
 
 export const getDirectoryName = (directory: ExportDirectory): string =>
   directory.rootName || directory.pickedDirectory.name;
-
-/** Passes a path in the temporary directory to `work`, and removes it afterwards. */
-export const runWithTemporaryPath = async <Result>(
-  files: VaultFiles,
-  work: (temporaryPath: string) => Promise<Result>,
-): Promise<Result> => {
-  const temporaryPath = createTemporaryPath(files);
-  try {
-    return await work(temporaryPath);
-  } finally {
-    // The next launch empties the temporary directory.
-    await files.fileSystem.remove(temporaryPath).catch(() => undefined);
-  }
-};
 
 export const writeExportText = (
   files: VaultFiles,

@@ -15,12 +15,9 @@ import {scaleProgress} from '../Backups/progress';
 import {getCollection} from '../Organizing/collections';
 import {countPosts} from '../Search/searchPosts';
 import {memoizePerVault, type Vault} from '../Vault/vault';
+import {runWithTemporaryPath} from '../Vault/vaultFiles';
 import {chooseExportDirectory} from './chooseDirectory';
-import {
-  getDirectoryName,
-  runWithTemporaryPath,
-  type ExportDirectory,
-} from './exportDirectory';
+import {getDirectoryName, type ExportDirectory} from './exportDirectory';
 import {exportFiles, type ExportedFiles} from './exportFiles';
 import {buildScopeQuery, writePages} from './Pages/writePages';
 import {

@@ -6,7 +6,7 @@ import {mergeSnapshotDirectory} from '../Backups/restoreSnapshot';
 import {requireFreeSpace, SnapshotRefusal} from '../Backups/snapshotErrors';
 import {purgeDeletedPosts} from '../Posts/purgePosts';
 import type {Vault} from '../Vault/vault';
-import {runWithTemporaryPath} from './exportDirectory';
+import {runWithTemporaryPath} from '../Vault/vaultFiles';
 import {NEWER_VERSION_MESSAGE, type FoundExport} from './findExports';
 import {
   countFiles,

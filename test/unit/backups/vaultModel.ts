@@ -21,7 +21,7 @@ export interface ModelSnapshot {
   posts: Map<string, ModelPost>;
 }
 
-const unite = (first: string[], second: string[]) =>
+const computeUnion = (first: string[], second: string[]) =>
   [...new Set([...first, ...second])].sort();
 
 const pickEdits = ({rating, note, tags, collections}: ModelEdits) => ({
@@ -79,8 +79,8 @@ export class VaultModel {
     const edits = {
       ...pickEdits(post),
       ...changes,
-      tags: unite(post.tags, changes.tags ?? []),
-      collections: unite(post.collections, changes.collections ?? []),
+      tags: computeUnion(post.tags, changes.tags ?? []),
+      collections: computeUnion(post.collections, changes.collections ?? []),
     };
     if (JSON.stringify(edits) !== JSON.stringify(pickEdits(post))) {
       const updatedAtMs = Math.max(nowMs, post.updatedAtMs + 1);
@@ -124,7 +124,7 @@ export class VaultModel {
         this.update(postId, {...pickEdits(incoming), updatedAtMs});
       } else if (updatedAtMs === local.updatedAtMs) {
         this.update(postId, {
-          collections: unite(local.collections, incoming.collections),
+          collections: computeUnion(local.collections, incoming.collections),
         });
       }
     }

@@ -49,7 +49,7 @@ export type FaultFixture = Awaited<ReturnType<typeof createFaultFixture>>;
 const listPostIds = ({userData}: VaultState) =>
   userData.posts.map(post => post.id);
 
-const intersect = (first: string[], second: string[]) =>
+const computeIntersection = (first: string[], second: string[]) =>
   first.filter(value => second.includes(value));
 
 /** What must hold at any moment of the operation. */
@@ -67,11 +67,11 @@ export const expectConsistentState = (
 
   const committedPostIds = isAcknowledged
     ? listPostIds(finalState)
-    : intersect(listPostIds(initialState), listPostIds(finalState));
+    : computeIntersection(listPostIds(initialState), listPostIds(finalState));
   expect(listPostIds(state)).toEqual(expect.arrayContaining(committedPostIds));
 
   const committedPaths = [
-    ...intersect(
+    ...computeIntersection(
       Object.keys(initialState.checksumsByPath),
       Object.keys(finalState.checksumsByPath),
     ),

@@ -12,10 +12,10 @@ import {
   ratePosts,
   setPostNote,
 } from '../../../lib/Services/Organizing/postEdits';
+import {selectTagByName} from '../../../lib/Database/tags';
 import {
   addTagsToPosts,
   deleteTag,
-  findTagByName,
   mergeTags,
   removeTagsFromPosts,
   renameTag,
@@ -58,12 +58,12 @@ const post = fc.record({
 });
 
 const getTagId = async (vault, name) =>
-  (await findTagByName(vault, name))?.id ?? 'absent';
+  (await selectTagByName(vault.database, name))?.id ?? 'absent';
 
 /** As the Tags screen does: a rename onto another tag merges the two. */
 const renameOrMergeTag = async (vault, name, newName) => {
-  const tag = await findTagByName(vault, name);
-  const target = await findTagByName(vault, newName);
+  const tag = await selectTagByName(vault.database, name);
+  const target = await selectTagByName(vault.database, newName);
   if (tag) {
     await (target
       ? mergeTags(vault, tag.id, target.id)
