@@ -42,7 +42,14 @@ export const rethrowAsUserError =
       : new UserError(message, {cause: error});
   };
 
-export class InsufficientSpaceError extends UserError {}
+export class InsufficientSpaceError extends UserError {
+  constructor(
+    message: string,
+    readonly lackingBytes: number,
+  ) {
+    super(message);
+  }
+}
 
 /** Left free, so that the vault can still commit. */
 const RESERVED_BYTES = 10 * 1024 * 1024;
@@ -58,6 +65,7 @@ export const requireFreeSpace = async (
   if (lackingBytes > 0) {
     throw new InsufficientSpaceError(
       `Not enough space to ${purpose}. Free ${formatBytes(lackingBytes)} on this phone and try again.`,
+      lackingBytes,
     );
   }
 };
