@@ -4,6 +4,7 @@ import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type {ReactElement} from 'react';
+import {formatBytes} from '../../lib/Helpers/formatting';
 import {getUserMessage} from '../../lib/Helpers/userError';
 import {InsufficientSpaceError} from '../../lib/Services/Backups/snapshotErrors';
 import {
@@ -48,7 +49,7 @@ const getHeading = (error: unknown): Heading => {
 
 const getMessage = (error: unknown): string =>
   error instanceof InsufficientSpaceError
-    ? `Nuthatch has to update or recover your vault before it opens. ${error.message}`
+    ? `Nuthatch needs space to update or recover your vault. Free ${formatBytes(error.lackingBytes)} on this phone and try again.`
     : getUserMessage(
         error,
         'Your posts are still on this phone. Free some space if it is full, then try again.',
