@@ -25,8 +25,7 @@ export const useImportProgress = (): VaultQuery<ImportProgress | null> => {
   if (!counts) {
     return {...query, data: undefined};
   }
-  // A pause outlives the deletion of the import's posts, so the screen with Resume must stay reachable.
-  if (counts.totalCount === 0 && !conditions.isPaused) {
+  if (counts.totalCount === 0) {
     return {...query, data: null};
   }
   return {
