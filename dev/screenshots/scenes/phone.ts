@@ -20,6 +20,7 @@ scene('connect X', async ({app, page, capture}) => {
   await capture('connect-x-connected');
   await getButton(page, 'Disconnect').click();
   await capture('connect-x-disconnect');
+  await page.context().clearCookies();
   await app.loadSettings({xConnected: false, isXSessionExpired: true});
   await app.openSettingsRow('Connect X');
   await capture('connect-x-expired');
