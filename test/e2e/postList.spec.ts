@@ -22,7 +22,6 @@ test('a new post appears at the top of the visible list', async ({
 
   await app.saveLink(textOnly.url);
   await getButton(page, 'Back').click();
-  await app.openTab('Vault');
 
   await expect(getCards(page, 'A nuthatch hides')).toBeInViewport({ratio: 1});
 });
@@ -81,7 +80,6 @@ test.describe('a long list', () => {
 
     await app.saveLink(textOnly.url);
     await getButton(page, 'Back').click();
-    await app.openTab('Vault');
 
     await expect(page.getByText('401 posts')).toBeVisible();
     expect(await listCardTexts(page)).toContain(visibleText);

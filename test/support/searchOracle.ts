@@ -77,7 +77,7 @@ export const filterByText = (
 };
 
 /** The Swedish date format is `YYYY-MM-DD`. */
-export const getOracleDay = (timestamp: string) =>
+const getOracleDay = (timestamp: string) =>
   new Date(timestamp).toLocaleDateString('sv');
 
 const matchesDateRange = (post: Post, range: PostFilter['dateRange']) => {
