@@ -23,6 +23,9 @@ export const getLaunchOptions = (): LaunchOptions => ({
     '--autoplay-policy=no-user-gesture-required',
     '--disable-background-networking',
     '--disable-component-update',
+    // Each new window would load two address bar pages and a spare renderer: 1.5 s of CPU a test.
+    // This replaces Playwright's list, of which the first two matter here.
+    '--disable-features=HttpsUpgrades,PaintHolding,SpareRendererForSitePerProcess,WebUIOmniboxAimPopup,WebUIOmniboxPopup',
     '--disable-gpu',
     '--disable-quic',
     '--disable-sync',
