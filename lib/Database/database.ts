@@ -24,13 +24,16 @@ export interface Database extends SqlExecutor {
   close(): Promise<void>;
 }
 
+/** The default of 2 MB holds not even one list index of 100,000 posts. */
+const CACHE_SIZE_KIB = 16000;
+const SMALL_CACHE_SIZE_KIB = 6000;
+
 const CONNECTION_PRAGMAS = [
   'PRAGMA journal_mode = WAL',
   // With NORMAL, a power loss can roll back a commit that the user was told about.
   'PRAGMA synchronous = FULL',
   'PRAGMA foreign_keys = ON',
-  // 16 MB. The default of 2 MB holds not even one list index of 100,000 posts.
-  'PRAGMA cache_size = -16000',
+  `PRAGMA cache_size = -${CACHE_SIZE_KIB}`,
   'PRAGMA journal_size_limit = 16777216',
 ];
 
@@ -83,5 +86,18 @@ export const openDatabase = async (
   } catch (error) {
     await database.close();
     throw error;
+  }
+};
+
+/** Bounds the memory of work that scans the whole vault. The cache size also limits each sort. */
+export const runWithSmallCache = async <Result>(
+  database: Database,
+  work: () => Promise<Result>,
+): Promise<Result> => {
+  await database.query(`PRAGMA cache_size = -${SMALL_CACHE_SIZE_KIB}`);
+  try {
+    return await work();
+  } finally {
+    await database.query(`PRAGMA cache_size = -${CACHE_SIZE_KIB}`);
   }
 };

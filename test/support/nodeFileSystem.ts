@@ -74,7 +74,8 @@ export const createNodeFileSystem = (
   listNames: path => fs.readdir(path).catch(recoverFromAbsence([])),
   getFileSize: path =>
     fs.stat(path).then(stats => stats.size, recoverFromAbsence(null)),
-  readText: path => fs.readFile(path, 'utf8'),
+  // One string, as the phone's native read gives. With an encoding, Node decodes chunks and joins them.
+  readText: async path => (await fs.readFile(path)).toString(),
   writeText: (path, text) => fs.writeFile(path, text),
   readBase64: path => fs.readFile(path, 'base64'),
   appendBase64: (path, base64) => fs.appendFile(path, base64, 'base64'),

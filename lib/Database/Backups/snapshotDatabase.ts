@@ -5,7 +5,7 @@ import {quoteIdentifier} from './tableSchemas';
 export const SNAPSHOT_SCHEMA = 'snapshot';
 
 /** For the temporary database and the temporary tables, to bound the memory of a restore. */
-const CACHE_SIZE_KIB = 2048;
+const CACHE_SIZE_KIB = 6144;
 
 /** For a database that is discarded after any failure. */
 export const disableDurability = async (database: Database): Promise<void> => {

@@ -1,5 +1,6 @@
 import type {RepairSummary} from '../../../types/snapshot';
 import {createPlannedPostSet} from '../../Database/Backups/restorePlan';
+import {runWithSmallCache} from '../../Database/database';
 import {storeContentRecords} from '../../Database/postContent';
 import {ALL_POSTS, createPostSet} from '../../Database/postSet';
 import {refreshPostStates} from '../../Database/postStates';
@@ -191,7 +192,9 @@ export const repairVault = (
 ): Promise<RepairSummary> =>
   runBackupOperation(vault, async () => {
     try {
-      const summary = await runRepair(vault, options);
+      const summary = await runWithSmallCache(vault.database, () =>
+        runRepair(vault, options),
+      );
       requestPostFileBackfill(vault);
       options.onProgress?.(1);
       return summary;
