@@ -1,6 +1,4 @@
 import {faCodeMerge} from '@fortawesome/free-solid-svg-icons/faCodeMerge';
-import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
-import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {useState, type ReactElement} from 'react';
 import {formatCount} from '../../../lib/Helpers/formatting';
 import {MAX_TAG_NAME_LENGTH} from '../../../lib/Helpers/userText';
@@ -14,9 +12,8 @@ import {showToast} from '../../../lib/Stores/toastStore';
 import {useAction} from '../../../lib/Stores/useAction';
 import {useVault} from '../../../lib/Stores/vaultContext';
 import type {TagSummary} from '../../../types/organizing';
-import {ActionSheet} from '../../Modals/ActionSheet';
 import {ConfirmSheet} from '../../Modals/ConfirmSheet';
-import {NameSheet} from '../../Modals/NameSheet';
+import {LabelMenu} from '../../Modals/LabelMenu';
 import {TagPickerSheet} from '../../Modals/TagPickerSheet';
 
 interface TagMenuProps {
@@ -33,11 +30,8 @@ export const TagMenu = ({
   ...sheetProps
 }: TagMenuProps): ReactElement => {
   const vault = useVault();
-  const [openSheet, setOpenSheet] = useState<
-    'rename' | 'merge' | 'delete' | null
-  >(null);
+  const [isChoosingTarget, setIsChoosingTarget] = useState(false);
   const [mergeTarget, setMergeTarget] = useState<TagSummary | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
   const countText = formatCount(postCount, 'post');
 
   const merge = useAction(async (target: TagSummary) => {
@@ -46,55 +40,36 @@ export const TagMenu = ({
     showToast({message: `Merged “${name}” into “${target.name}”`});
   }, "Couldn't merge these tags. Try again.");
 
-  const deletion = useAction(async () => {
-    await deleteTag(vault, id);
-    replaceVaultFilterTag(vault, id, null);
-    showToast({message: `Deleted “${name}”`});
-  }, "Couldn't delete this tag. Try again.");
+  const mergeAction = {
+    title: 'Merge into another tag',
+    icon: faCodeMerge,
+    onPress: () => setIsChoosingTarget(true),
+  };
 
   return (
     <>
-      <ActionSheet
+      <LabelMenu
         {...sheetProps}
-        title={name}
+        kind="tag"
+        name={name}
         subtitle={countText}
-        actions={[
-          {title: 'Rename', icon: faPen, onPress: () => setOpenSheet('rename')},
-          ...(otherTags.length > 0
-            ? [
-                {
-                  title: 'Merge into another tag',
-                  icon: faCodeMerge,
-                  onPress: () => setOpenSheet('merge'),
-                },
-              ]
-            : []),
-          {
-            title: 'Delete tag',
-            icon: faTrash,
-            isDanger: true,
-            onPress: () => setOpenSheet('delete'),
-          },
-        ]}
-      />
-      <NameSheet
-        isVisible={openSheet === 'rename'}
-        onClose={closeSheet}
-        title="Rename tag"
-        label="Name"
-        initialName={name}
         characterLimit={MAX_TAG_NAME_LENGTH}
-        submitLabel="Save"
-        onSubmit={newName => renameTag(vault, id, newName)}
+        actions={otherTags.length > 0 ? [mergeAction] : []}
+        deleteMessage={`The tag comes off ${countText}. No post is deleted.`}
+        onRename={newName => renameTag(vault, id, newName)}
+        onDelete={async () => {
+          await deleteTag(vault, id);
+          replaceVaultFilterTag(vault, id, null);
+        }}
       />
       <TagPickerSheet
-        isVisible={openSheet === 'merge'}
-        onClose={closeSheet}
+        isVisible={isChoosingTarget}
+        onClose={() => setIsChoosingTarget(false)}
         title={`Merge “${name}”`}
         subtitle="Choose the tag to keep."
         tags={otherTags}
         onTagPress={target => {
-          closeSheet();
+          setIsChoosingTarget(false);
           setMergeTarget(target);
         }}
       />
@@ -108,15 +83,6 @@ export const TagMenu = ({
           onConfirm={() => merge.run(mergeTarget)}
         />
       )}
-      <ConfirmSheet
-        isVisible={openSheet === 'delete'}
-        onClose={closeSheet}
-        title={`Delete “${name}”?`}
-        message={`The tag comes off ${countText}. No post is deleted.`}
-        confirmLabel="Delete tag"
-        isDanger
-        onConfirm={deletion.run}
-      />
     </>
   );
 };
