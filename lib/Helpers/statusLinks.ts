@@ -25,9 +25,12 @@ const HOST = ignoreCase('(?:www\\.)?(?:x|(?:mobile\\.)?twitter)\\.com');
 
 const HANDLE = `(?:${ignoreCase(`i${SLASH}web`)}|([A-Za-z0-9_]{1,50}))`;
 
-/** Invisible formatting characters and the ellipsis. */
+/** Any letter but the start of another link. An underscore alone is Markdown's emphasis. */
+const ID_SUFFIX = '_{0,8}(?!https?:)[A-Za-z]';
+
+/** The underscore, invisible formatting characters and the ellipsis. */
 const ID_INTERRUPTION =
-  '[\\u00AD\\u061C\\u200B-\\u200F\\u2026\\u202A-\\u202E\\u2060-\\u2069\\uFEFF]';
+  '[_\\u00AD\\u061C\\u200B-\\u200F\\u2026\\u202A-\\u202E\\u2060-\\u2069\\uFEFF]';
 
 /**
  * At most 20 digits (64 bits), captured without leading zeros so that a post has one id. A prefix
@@ -36,7 +39,7 @@ const ID_INTERRUPTION =
  */
 const STATUS_ID =
   '0{0,20}([1-9][0-9]{18,19}|[1-9][0-9]{0,17}(?!\\u2026|\\.\\.\\.))' +
-  `(?![A-Za-z_]|${ID_INTERRUPTION}{0,8}[0-9]|[.,][0-9]{1,18}[Ee]\\+[0-9])`;
+  `(?!${ID_SUFFIX}|${ID_INTERRUPTION}{0,8}[0-9]|[.,][0-9]{1,18}[Ee]\\+[0-9])`;
 
 /**
  * Matches a link to a post on X. Group 1 is the handle (unset for `/i/web/`), group 2 the status id.

@@ -40,6 +40,12 @@ test('lists the first link to each post in order', () => {
   ]);
 });
 
+test('lists links that were pasted with no separator', () => {
+  const text = 'https://x.com/a/status/3https://x.com/b/status/1';
+
+  expect(findStatusLinks(text).map(link => link.statusId)).toEqual(['3', '1']);
+});
+
 test('finds a link after megabytes of unfinished links', () => {
   const text = `${'https://x.com/a/status/'.repeat(200000)} x.com/a/status/5`;
 
