@@ -4,6 +4,8 @@ import {getInteger, getString} from './jsonAccess';
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const LEGACY_DATE_REGEXP =
   /^\w{3} (\w{3}) (\d{2}) (\S{8}) ([+-]\d{4}) (\d{4})$/;
+const ZONED_DATE_REGEXP =
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?) ?(Z|[+-]\d\d:?\d\d)$/;
 
 const YEAR_10000_MS = 253402300800000;
 
@@ -22,6 +24,12 @@ const convertLegacyDateToIso = (dateText: string): string =>
     return `${year}-${monthNumber}-${day}T${time}${offset}`;
   });
 
+/** NaN unless the date is in X's legacy format, or year-first with a time zone. Any other is ambiguous. */
+const parseTimeMs = (dateText: string): number => {
+  const match = ZONED_DATE_REGEXP.exec(convertLegacyDateToIso(dateText));
+  return match ? parseISO(`${match[1]}T${match[2]}${match[3]}`).getTime() : NaN;
+};
+
 const getSnowflakeTimeMs = (statusId: string): number =>
   Number(statusId) >= MIN_SNOWFLAKE_ID
     ? Math.floor(Number(statusId) / SNOWFLAKE_IDS_PER_MS) + SNOWFLAKE_EPOCH_MS
@@ -35,7 +43,7 @@ export const readPostedAt = (
   const dateText = getString(tweet, 'legacy.created_at', 'created_at') ?? '';
   const timeMs = [
     getInteger(tweet, 'details.created_at_ms') ?? NaN,
-    parseISO(convertLegacyDateToIso(dateText)).getTime(),
+    parseTimeMs(dateText),
     getSnowflakeTimeMs(statusId),
   ].find(candidate => candidate > 0 && candidate < YEAR_10000_MS);
   return timeMs === undefined ? null : new Date(timeMs).toISOString();

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import {formatNumber} from '../../Helpers/formatting';
 import {DamagedFileError} from './importRow';
 
 /** The characters that one synchronous Papa.parse call reads. No real record is this long. */
@@ -12,11 +13,10 @@ export interface CsvRecord {
   isUnterminated: boolean;
 }
 
-const parseWindow = (
-  windowText: string,
-  delimiter: string,
-): Papa.ParseStepResult<string[]>[] => {
-  const results: Papa.ParseStepResult<string[]>[] = [];
+type ParsedRecord = Papa.ParseStepResult<string[]>;
+
+const parseWindow = (windowText: string, delimiter: string): ParsedRecord[] => {
+  const results: ParsedRecord[] = [];
   Papa.parse<string[]>(windowText, {
     delimiter,
     newline: '\n',
@@ -25,6 +25,22 @@ const parseWindow = (
     },
   });
   return results;
+};
+
+/** A stray quote can also be closed by one in a later record, which joins the records between them. */
+const hasUnclosedQuote = ({data, errors}: ParsedRecord): boolean =>
+  errors.some(({code}) => code === 'MissingQuotes') ||
+  (errors.length > 0 && data.some(cell => cell.includes('\n')));
+
+const createUnclosedQuoteError = (
+  text: string,
+  recordIndex: number,
+): DamagedFileError => {
+  const lineNumber = text.slice(0, recordIndex).split('\n').length;
+  return new DamagedFileError(
+    `Unclosed quote in CSV record: recordIndex=${recordIndex}`,
+    `the row on line ${formatNumber(lineNumber)} has a quote that isn't closed`,
+  );
 };
 
 /** Yields the records from `startIndex` on, one window at a time. Lines end in `\n`. */
@@ -44,23 +60,21 @@ export function* readCsvRecords(
     // The window can end inside its last record, which the next window then reads again.
     const wholeResults = isLastWindow ? results : results.slice(0, -1);
     const lastResult = wholeResults[wholeResults.length - 1];
-    if (
-      !lastResult ||
-      lastResult.errors.some(({code}) => code === 'MissingQuotes')
-    ) {
-      throw new DamagedFileError(
-        `Unterminated CSV record: windowIndex=${windowIndex}`,
-      );
+    if (!lastResult) {
+      throw createUnclosedQuoteError(text, windowIndex);
     }
+    let recordIndex = windowIndex;
     for (const result of wholeResults) {
+      if (hasUnclosedQuote(result)) {
+        throw createUnclosedQuoteError(text, recordIndex);
+      }
       yield {
         cells: result.data,
         hasInvalidQuotes: result.errors.length > 0,
         isUnterminated: isLastWindow && result === lastResult,
       };
+      recordIndex = windowIndex + result.meta.cursor;
     }
-    windowIndex = isLastWindow
-      ? text.length
-      : windowIndex + lastResult.meta.cursor;
+    windowIndex = isLastWindow ? text.length : recordIndex;
   }
 }

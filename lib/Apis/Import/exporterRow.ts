@@ -11,18 +11,6 @@ import {
 } from './importRow';
 import {readRowLink} from './rowLink';
 
-const ZONED_DATE_REGEXP =
-  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?) ?(Z|[+-]\d\d:?\d\d)$/;
-
-/**
- * The exporter's date format is configurable, and only year-first dates with a time zone are
- * unambiguous. For any other the normalizer takes the time from the status id.
- */
-const convertDateToIso = (dateText: string): string | undefined => {
-  const match = ZONED_DATE_REGEXP.exec(dateText);
-  return match ? `${match[1]}T${match[2]}${match[3]}` : undefined;
-};
-
 /** `thumbnail` has the file name of `media_url_https`, so the media id equals that of a later fetch. */
 const convertMediaToEntity = (item: unknown): object => {
   const fields = createFields(item);
@@ -50,7 +38,7 @@ const readColumnContent = (
     : normalizePost({
         id_str: statusId,
         full_text: text,
-        created_at: convertDateToIso(getFieldText(fields, 'createdat')),
+        created_at: getFieldText(fields, 'createdat'),
         user: {
           screen_name: getFieldText(fields, 'screenname').replace(/^@/, ''),
           name: getFieldText(fields, 'name'),

@@ -14,6 +14,7 @@ export const URL_FIELD_NAMES = [
   'tweetlink',
   'postlink',
   'permalink',
+  'tweetpermalink',
 ];
 
 /** `full_text`, `fullText` and `Full Text` all become `fulltext`. */

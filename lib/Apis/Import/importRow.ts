@@ -29,4 +29,11 @@ export const createContentPost = (
 /** A structured file cannot be read to its end. Searching it for links would import mentioned posts. */
 export class DamagedFileError extends Error {
   name = 'DamagedFileError';
+  /** A clause for the user that names the damage. */
+  readonly userCause: string;
+
+  constructor(message: string, userCause: string) {
+    super(message);
+    this.userCause = userCause;
+  }
 }

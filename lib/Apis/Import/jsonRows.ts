@@ -6,6 +6,7 @@ import {readAccountRow, readLikeRow, readTweetRow} from './dataExportRow';
 import {readExporterRow} from './exporterRow';
 import {createFields} from './fields';
 import {createContentPost, DamagedFileError, type ImportRow} from './importRow';
+import {readRowLink} from './rowLink';
 
 const ASSIGNMENT_REGEXP = /^\s*window\.YTD\.[\w.]+\s*=/i;
 
@@ -26,16 +27,20 @@ export const readBookmarkRows = (text: string): ImportRow[] =>
     post: createContentPost(content, ImportDetail.complete),
   }));
 
+/** A row of X's data export holds its data under one of these members. */
+const WRAPPED_ROW_READERS = Object.entries({
+  like: readLikeRow,
+  tweet: readTweetRow,
+  account: readAccountRow,
+});
+
 const readJsonRow = (row: unknown): ImportRow => {
   const fields = createFields(row);
-  if (fields.has('like')) {
-    return readLikeRow(fields.get('like'));
-  }
-  if (fields.has('tweet')) {
-    return readTweetRow(fields.get('tweet'));
-  }
-  if (fields.has('account')) {
-    return readAccountRow(fields.get('account'));
+  for (const [name, readWrappedRow] of WRAPPED_ROW_READERS) {
+    // In a row that has its own id or link, a member of that name is an ordinary field.
+    if (fields.has(name) && !readRowLink(fields, {isSpreadsheet: false})) {
+      return readWrappedRow(fields.get(name));
+    }
   }
   // The rows of tweet.js had no wrapper before 2020.
   return normalizePost(row)
@@ -60,7 +65,10 @@ const listDocumentRows = (document: unknown): unknown[] => {
 export function* readJsonRows(text: string): Generator<ImportRow> {
   const document = parseDocument(text);
   if (document === undefined) {
-    throw new DamagedFileError(`Invalid JSON: length=${text.length}`);
+    throw new DamagedFileError(
+      `Invalid JSON: length=${text.length}`,
+      "it isn't one valid JSON document",
+    );
   }
   for (const row of listDocumentRows(document)) {
     yield readJsonRow(row);

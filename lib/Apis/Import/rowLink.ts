@@ -44,9 +44,8 @@ export const readRowLink = (
   {isSpreadsheet}: {isSpreadsheet: boolean},
 ): StatusLink | null => {
   const idText = getIdText(fields);
-  const link = findStatusLink(
-    getFieldText(fields, ...URL_FIELD_NAMES) || idText,
-  );
+  const urlTexts = URL_FIELD_NAMES.map(name => getFieldText(fields, name));
+  const link = findStatusLink([...urlTexts, idText].join(' '));
   const isLinkCutOff =
     Number(link?.statusId) * MAX_ROUNDING_FACTOR <
     Number(idText.replace(',', '.'));

@@ -1,4 +1,5 @@
 import {parseJson} from '../../Helpers/json';
+import {findStatusLink} from '../../Helpers/statusLinks';
 import {readCsvRecords, type CsvRecord} from './csvRecords';
 import {readExporterRow} from './exporterRow';
 import {
@@ -32,7 +33,8 @@ const isPostHeader = (names: readonly string[]): boolean => {
     names.some(name => candidates.includes(name));
   return (
     hasAny(STATUS_ID_FIELD_NAMES) ||
-    (hasAny(['fulltext', 'screenname']) && hasAny(['id', ...URL_FIELD_NAMES]))
+    (hasAny(['fulltext']) && hasAny(['id'])) ||
+    (hasAny(['fulltext', 'screenname']) && hasAny(URL_FIELD_NAMES))
   );
 };
 
@@ -40,7 +42,8 @@ const isPostHeader = (names: readonly string[]): boolean => {
 export const findTableHeader = (text: string): TableHeader | null => {
   const lines = text.slice(0, HEADER_SEARCH_LENGTH).split(/\r\n?|\n/);
   for (const [lineIndex, line] of lines.entries()) {
-    if (JSON_OR_MARKUP_REGEXP.test(line)) {
+    // The lines above a header are dropped, so no header can follow a post link.
+    if (JSON_OR_MARKUP_REGEXP.test(line) || findStatusLink(line)) {
       return null;
     }
     const delimiter = DELIMITER_REGEXP.exec(line)?.[0] ?? ',';
@@ -85,6 +88,7 @@ const readTableRow = (
   if (row.kind === 'post' && isUnterminated && cells.length < names.length) {
     throw new DamagedFileError(
       `Last CSV record is cut off: cellCount=${cells.length}, columnCount=${names.length}`,
+      'its last row is incomplete',
     );
   }
   return row;

@@ -44,22 +44,31 @@ const collectRows = async (
   } catch (error) {
     throw error instanceof DamagedFileError
       ? new UserError(
-          `${subject} is cut off or damaged, so nothing was imported. Export it again and import the new file unchanged.`,
+          `${subject} is cut off or damaged: ${error.userCause}. Nothing was imported. Correct it, or export it again and import the new file unchanged.`,
           {cause: error},
         )
       : error;
   }
 };
 
+const describeSkippedRows = (skippedCount: number): string =>
+  `${formatCount(skippedCount, 'row was', 'rows were')} skipped: other links, t.co included, and ids that a spreadsheet rounded can't be used.`;
+
 const createDraft = (
   collector: ImportCollector,
   sourceName: string,
-  noPostsMessage: string,
+  noPostsMessage: {summary: string; nextStep: string},
 ): ImportDraft => {
-  if (collector.getPostCount() === 0) {
-    throw new UserError(noPostsMessage);
+  const {posts, skippedCount} = collector.getResult();
+  if (posts.length === 0) {
+    const sentences = [
+      noPostsMessage.summary,
+      skippedCount > 0 && describeSkippedRows(skippedCount),
+      noPostsMessage.nextStep,
+    ];
+    throw new UserError(sentences.filter(Boolean).join(' '));
   }
-  return {...collector.getResult(), sourceName};
+  return {posts, skippedCount, sourceName};
 };
 
 /** Pickers return files in any order, but `like-part2.js` continues `like-part1.js` and `like.js`. */
@@ -87,11 +96,11 @@ export const parseImportFiles = async (
   }
   const sourceName =
     files.length === 1 ? files[0].name : formatCount(files.length, 'file');
-  return createDraft(
-    collector,
-    sourceName,
-    `No posts found in ${files.length === 1 ? `“${sourceName}”` : 'these files'}. Choose like.js, tweets.js, a twitter-web-exporter file, or a file with post links.`,
-  );
+  return createDraft(collector, sourceName, {
+    summary: `No posts found in ${files.length === 1 ? `“${sourceName}”` : 'these files'}.`,
+    nextStep:
+      'Choose like.js, tweets.js, a twitter-web-exporter file, or a file with post links.',
+  });
 };
 
 /** Shows the system picker and parses the picked files. Null when the user picks none. */
@@ -123,11 +132,10 @@ export const parseImportText = async (text: string): Promise<ImportDraft> => {
   }
   const collector = createImportCollector();
   await collectRows(collector, text, 'That text', {});
-  return createDraft(
-    collector,
-    'Pasted text',
-    'No post links found. Paste links like x.com/name/status/123.',
-  );
+  return createDraft(collector, 'Pasted text', {
+    summary: 'No post links found.',
+    nextStep: 'Paste links like x.com/name/status/123.',
+  });
 };
 
 /** For posts that were read from X itself, and so need no fetch. */
@@ -140,5 +148,5 @@ export const createCompleteDraft = (
     const post = createContentPost(content, ImportDetail.complete);
     collector.addRow({kind: 'post', post});
   }
-  return createDraft(collector, sourceName, 'There are no posts to import.');
+  return {...collector.getResult(), sourceName};
 };

@@ -5,6 +5,7 @@ const MAX_FILE_BYTES = 100 * 1024 * 1024;
 
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
 const SPREADSHEET_NAME_REGEXP = /\.(?:xlsx?|ods|numbers)$/i;
+const DOCUMENT_NAME_REGEXP = /\.(?:docx?|odt|pages|pdf)$/i;
 
 export type TextFileReader = Pick<FileSystem, 'getFileSize' | 'readText'>;
 
@@ -33,6 +34,11 @@ export const readImportFile = async (
   if (SPREADSHEET_NAME_REGEXP.test(name)) {
     throw new UserError(
       `“${name}” is a spreadsheet. Save it as “CSV UTF-8”, then choose that file.`,
+    );
+  }
+  if (DOCUMENT_NAME_REGEXP.test(name)) {
+    throw new UserError(
+      `“${name}” is a document. Copy its links and paste them here, or save it as plain text.`,
     );
   }
   const byteCount = await reader.getFileSize(path);

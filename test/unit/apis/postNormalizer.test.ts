@@ -140,6 +140,15 @@ describe('date', () => {
     expect(getPost(raw)?.postedAt).toBe('2024-03-09T17:30:00.000Z');
   });
 
+  test('comes from the id when it has no time zone', () => {
+    const raw = createEmbedPost({
+      id_str: '1841000000000000301',
+      created_at: '2024-10-01 18:00:00',
+    });
+
+    expect(getPost(raw)?.postedAt).toBe('2024-10-01T06:19:38.782Z');
+  });
+
   test('comes from the id when it is unreadable', () => {
     const raw = createEmbedPost({
       id_str: '1700000000000000000',

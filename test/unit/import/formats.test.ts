@@ -203,3 +203,12 @@ test.each([
 ])('%s is searched for links', async (_, text) => {
   expect((await inspectText(text)).statusIds).toEqual(['21']);
 });
+
+test.each([{tweet: 'Hello'}, {like: 5}, {account: {username: 'mara'}}])(
+  "a JSON row with its own id and %j is not read as a row of X's data export",
+  async members => {
+    const text = JSON.stringify([{tweet_id: '21', ...members}]);
+
+    expect((await inspectText(text)).statusIds).toEqual(['21']);
+  },
+);

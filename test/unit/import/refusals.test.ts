@@ -26,6 +26,12 @@ test.each([
     'PK\u0003\u0004',
     '“links.xlsx” is a spreadsheet. Save it as “CSV UTF-8”',
   ],
+  ['links.docx', 'PK\u0003\u0004', '“links.docx” is a document. Copy its'],
+  [
+    'lines.jsonl',
+    '{"tweet_id": "21"}\n{"tweet_id": "22"}',
+    "it isn't one valid JSON document",
+  ],
   [
     'utf16.txt',
     Buffer.from(LINK, 'utf16le').toString(),

@@ -119,3 +119,28 @@ test.each([
 ])('a table that is cut off %s is refused', async (_, text) => {
   await expect(inspectText(text)).rejects.toThrow('is cut off or damaged');
 });
+
+test.each([
+  ['a later URL column', `screen_name,url,tweet_url\na,x.com/a,${STATUS_URL}`],
+  ["X Analytics' column", `Tweet id,Tweet permalink\n1.84E+18,${STATUS_URL}`],
+])('the post link is read from %s', async (_, text) => {
+  expect((await inspectText(text)).statusIds).toEqual([STATUS_ID]);
+});
+
+test.each([
+  ['no later quote', '23,Plain,'],
+  ['a later quote', '23,Said "no",'],
+])(
+  'an unclosed quote with %s is refused with its line number',
+  async (_, laterRow) => {
+    await expect(
+      inspectRows(GOOD_ROW, '22,"Best" post,', laterRow),
+    ).rejects.toThrow("the row on line 3 has a quote that isn't closed");
+  },
+);
+
+test('a table of only rounded ids is refused with that cause', async () => {
+  await expect(inspectText('tweet_id\n1.84E+18\n1.85E+18\n')).rejects.toThrow(
+    /2 rows were skipped.*a spreadsheet rounded/,
+  );
+});
