@@ -40,7 +40,10 @@ export type FetchResult =
 /** What `PostSource` needs to read a post as the connected user. */
 export interface SignedInAccess {
   cookieHeader: string;
-  /** Loads the post page in a hidden web view; resolves with the page text and the replies it loaded. */
+  /**
+   * Loads the post page in a hidden web view. Resolves with the page text and the replies it loaded,
+   * or with no texts when X redirects to its login page. Rejects when nothing loads.
+   */
   readPageInWebView(statusId: string): Promise<string[]>;
   reportExpiredSession(): void;
 }

@@ -73,12 +73,12 @@ const fetchLoggedOut = (
     },
   );
 
-/** Resolves with no texts when the web view fails or times out. */
+/** Resolves with null when the web view fails or times out. */
 const readWebViewTexts = (
   clock: Clock,
   statusId: string,
   access: SignedInAccess,
-): Promise<string[]> =>
+): Promise<string[] | null> =>
   runWithTimeout(
     clock,
     WEB_VIEW_TIMEOUT_MS,
@@ -87,7 +87,7 @@ const readWebViewTexts = (
         signal.addEventListener('abort', reject);
         access.readPageInWebView(statusId).then(resolve, reject);
       }),
-  ).catch(() => []);
+  ).catch(() => null);
 
 const fetchSignedIn = async (
   options: XPostSourceOptions,
@@ -99,6 +99,10 @@ const fetchSignedIn = async (
     return page.result;
   }
   const replyTexts = await readWebViewTexts(options.clock, statusId, access);
+  if (replyTexts === null) {
+    // A failed load says nothing about the session.
+    return {outcome: 'network'};
+  }
   const result = decodePostReplies(replyTexts, statusId);
   // iOS drops the Cookie header on a redirect, so a signed-in web view overrules a logged-out page.
   const isWebViewSignedIn =

@@ -17,20 +17,37 @@ import type {Vault} from '../Vault/vault';
 /** Shorter than the 20 s that `PostSource` allows, so that it receives what has arrived. */
 const READ_TIMEOUT_MS = 18_000;
 
-/** Resolves with the page and its replies as soon as one decides the outcome, or on a timeout. */
+/**
+ * Resolves with the page and its replies once one holds the post or shows that the user is logged
+ * out, and with no texts on a redirect to the login page. On a load error or a timeout it resolves
+ * with the texts that have arrived, and rejects if there are none.
+ */
 export const readPostInWebView = (
   vault: Vault,
   statusId: string,
 ): Promise<string[]> =>
-  new Promise(resolve => {
+  new Promise((resolve, reject) => {
     const webViewRef: {current: WebViewHandle | null} = {current: null};
     const replyTexts: string[] = [];
     let hasReloaded = false;
 
-    const finishReading = (texts: string[]): void => {
+    const stopReading = (): void => {
       cancelTimeout();
       closeWebView();
+    };
+
+    const finishReading = (texts: string[]): void => {
+      stopReading();
       resolve(texts);
+    };
+
+    const abortReading = (): void => {
+      stopReading();
+      if (replyTexts.length > 0) {
+        resolve(replyTexts);
+      } else {
+        reject(new Error(`Web view loaded no page: statusId=${statusId}`));
+      }
     };
 
     const handleMessage = (text: string, pageUrl: string): void => {
@@ -50,10 +67,7 @@ export const readPostInWebView = (
       }
     };
 
-    const cancelTimeout = vault.clock.setTimer(
-      () => finishReading(replyTexts),
-      READ_TIMEOUT_MS,
-    );
+    const cancelTimeout = vault.clock.setTimer(abortReading, READ_TIMEOUT_MS);
     const closeWebView = openHiddenWebView(vault, {
       ref: webViewRef,
       source: {uri: buildStatusUrl(statusId)},
@@ -62,6 +76,6 @@ export const readPostInWebView = (
       onMessage: handleMessage,
       onUrlChange: url => isLoginUrl(url) && finishReading([]),
       onLoadEnd: () => webViewRef.current?.injectScript(PAGE_TEXT_SCRIPT),
-      onError: () => finishReading(replyTexts),
+      onError: abortReading,
     });
   });

@@ -97,7 +97,7 @@ test('a web view that never answers times out after 20 s', async () => {
 test.each([
   ['both pages are logged out', EXPIRED_COOKIES, [buildPage([])], 1],
   [
-    'the page is logged out and the web view gives nothing',
+    'the page is logged out and the web view is redirected to login',
     EXPIRED_COOKIES,
     [],
     1,

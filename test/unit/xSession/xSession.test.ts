@@ -136,6 +136,19 @@ test('a session that X rejects is marked as expired', async () => {
   });
 });
 
+test('a web view that fails to load does not end the session', async () => {
+  // The request with this token gets a logged-out page, as one does on iOS after a redirect.
+  const vault = await signIn(await createVault(), 'dropped-token');
+  await savePost(vault, needsSignIn.url);
+  const webViewStore = getHiddenWebViewStore(vault);
+  await waitUntil(() => webViewStore.getState().webViews.length === 1);
+
+  webViewStore.getState().webViews[0].props.onError();
+  await vault.waitUntilIdle();
+
+  expect(vault.settings.getState().xConnected).toBe(true);
+});
+
 test('a public post is saved while secure storage fails', async () => {
   const vault = await signIn(await createVault());
   vault.secureStorage.setItem = () =>
