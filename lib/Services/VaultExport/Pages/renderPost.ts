@@ -1,4 +1,5 @@
 import type {MediaItem, Post} from '../../../../types/post';
+import {getAuthorName} from '../../../Helpers/authorName';
 import {formatDate, formatUrl} from '../../../Helpers/formatting';
 import {
   describeMediaItem,
@@ -20,19 +21,22 @@ export interface PostContext {
   collectionLinks: readonly {id: string; name: string; url: string}[];
 }
 
-const getMediaKey = (item: MediaItem): string =>
+const getMediaFileKey = (item: MediaItem): string =>
   `media/${item.postId}_${item.id}`;
 
-const getThumbnailKey = (item: MediaItem): string =>
+const getThumbnailFileKey = (item: MediaItem): string =>
   `thumbnails/${item.postId}_${item.id}`;
 
-const getAvatarKey = (post: Post): string =>
+const getAvatarFileKey = (post: Post): string =>
   `avatars/${getStem(post.avatarPath ?? '')}`;
 
 /** The keys of the files that `renderPost` can refer to. */
 export const listFileKeys = (post: Post): string[] => [
-  getAvatarKey(post),
-  ...post.media.flatMap(item => [getMediaKey(item), getThumbnailKey(item)]),
+  getAvatarFileKey(post),
+  ...post.media.flatMap(item => [
+    getMediaFileKey(item),
+    getThumbnailFileKey(item),
+  ]),
 ];
 
 const renderText = (text: string): Html | false =>
@@ -46,8 +50,8 @@ const renderText = (text: string): Html | false =>
   )}</p>`;
 
 const renderMediaItem = (item: MediaItem, {getFileUrl}: PostContext): Html => {
-  const url = getFileUrl(getMediaKey(item));
-  const thumbnailUrl = getFileUrl(getThumbnailKey(item));
+  const url = getFileUrl(getMediaFileKey(item));
+  const thumbnailUrl = getFileUrl(getThumbnailFileKey(item));
   const description = describeMediaItem(item);
   const size =
     item.width > 0 &&
@@ -75,7 +79,7 @@ const renderGallery = (
   buildHtml`<div class="${items.length > 1 ? 'gallery several' : 'gallery'}">${items.map(item => renderMediaItem(item, context))}</div>`;
 
 const renderAuthor = (post: Post, {getFileUrl}: PostContext): Html => {
-  const avatarUrl = getFileUrl(getAvatarKey(post));
+  const avatarUrl = getFileUrl(getAvatarFileKey(post));
   const name = post.authorName || post.authorHandle;
   const details = [
     post.authorHandle && `@${post.authorHandle}`,
@@ -85,7 +89,7 @@ const renderAuthor = (post: Post, {getFileUrl}: PostContext): Html => {
   const avatar = avatarUrl
     ? buildHtml`<img class="avatar" loading="lazy" src="${avatarUrl}" alt="">`
     : buildHtml`<span class="avatar" aria-hidden="true">${getInitial(name)}</span>`;
-  return buildHtml`<header class="author">${avatar}<div><h2><bdi>${name || (post.hasContent ? 'Unknown author' : 'Only the link was saved')}</bdi></h2><p class="muted">${details.filter(Boolean).join(' · ')}</p></div></header>`;
+  return buildHtml`<header class="author">${avatar}<div><h2><bdi>${name || post.hasContent ? getAuthorName(post) : 'Only the link was saved'}</bdi></h2><p class="muted">${details.filter(Boolean).join(' · ')}</p></div></header>`;
 };
 
 const renderQuote = (post: Post, context: PostContext): Html | false => {
