@@ -2,6 +2,7 @@ import type {JobOptions, JobPriority} from '../../types/jobs';
 import type {MediaItem} from '../../types/post';
 import type {SqlExecutor} from './database';
 import {JOB_CONFLICT_CLAUSE} from './jobs';
+import {DOWNLOAD_JOB_ORDER} from './jobSchema';
 import {buildMembershipCondition, type PostSet} from './postSet';
 
 export type DownloadJob = {
@@ -31,8 +32,8 @@ export const enqueueDownloadJobs = async (
     condition: string,
   ): Promise<number> =>
     transaction.run(
-      `INSERT INTO download_jobs (kind, mediaId, priority, isWifiOnly)
-       SELECT '${kind}', media_items.id, ?, ? FROM posts CROSS JOIN media_items ON postId = posts.id
+      `INSERT INTO download_jobs (kind, postRowId, mediaId, priority, isWifiOnly)
+       SELECT '${kind}', posts.rowId, media_items.id, ?, ? FROM posts CROSS JOIN media_items ON postId = posts.id
        WHERE ${buildMembershipCondition(posts)} AND ${condition}
        ORDER BY posts.rowId, isQuoted, sortIndex
        ${JOB_CONFLICT_CLAUSE}`,
@@ -62,11 +63,11 @@ export interface DownloadConditions {
 
 /** `NOT isWifiOnly` is literal so that a partial index skips the jobs that wait for Wi-Fi. */
 const buildRunnableJobSelect = (isOnWifi: boolean): string => `
-  SELECT job.id, job.kind, priority, attemptCount, mediaId, postId, media_items.kind AS mediaKind,
-    CASE job.kind WHEN 'avatar' THEN job.avatarUrl WHEN 'thumbnail' THEN thumbnailUrl ELSE remoteUrl END AS url
+  SELECT job.id, kind, priority, attemptCount, mediaId, posts.id AS postId, mediaKind,
+    CASE kind WHEN 'avatar' THEN job.avatarUrl WHEN 'thumbnail' THEN thumbnailUrl ELSE remoteUrl END AS url
   FROM download_jobs AS job
-    LEFT JOIN media_items ON media_items.id = mediaId
-    LEFT JOIN posts ON posts.id = postId
+    LEFT JOIN (SELECT id, kind AS mediaKind, thumbnailUrl, remoteUrl FROM media_items) AS item ON item.id = mediaId
+    LEFT JOIN posts ON posts.rowId = postRowId
   WHERE deleted IS NOT 1 AND priority <= ? ${isOnWifi ? '' : 'AND NOT isWifiOnly'}`;
 
 /** Those of `jobIds` that still exist and may run. */
@@ -88,7 +89,6 @@ interface NextJobsRequest {
   limit: number;
 }
 
-/** By priority; within one priority, thumbnails and avatars precede media. */
 export const selectNextDownloadJobs = (
   executor: SqlExecutor,
   {isOnWifi, maxPriority}: DownloadConditions,
@@ -97,6 +97,6 @@ export const selectNextDownloadJobs = (
   executor.query<DownloadJob>(
     `${buildRunnableJobSelect(isOnWifi)} AND notBeforeMs <= ?
        AND job.id NOT IN (SELECT value FROM json_each(?))
-     ORDER BY priority, job.kind = 'media', job.id LIMIT ?`,
+     ORDER BY ${DOWNLOAD_JOB_ORDER}, job.id LIMIT ?`,
     [maxPriority, nowMs, JSON.stringify(excludedJobIds), limit],
   );

@@ -2,7 +2,8 @@ import {ContentLevel} from '../../types/content';
 import {JobPriority, type JobOptions} from '../../types/jobs';
 import type {SqlExecutor} from './database';
 import {JOB_CONFLICT_CLAUSE} from './jobs';
-import type {PostSet} from './postSet';
+import {FETCH_JOB_ORDER} from './jobSchema';
+import {buildMembershipCondition, type PostSet} from './postSet';
 
 export interface FetchJob extends JobOptions {
   id: number;
@@ -17,9 +18,9 @@ const insertFetchJobs = async (
   condition: string,
 ): Promise<void> => {
   await transaction.run(
-    `INSERT INTO fetch_jobs (postId, priority, isWifiOnly)
-     SELECT id, ?, ? FROM posts
-     WHERE id IN (${posts.sql}) AND ${condition}
+    `INSERT INTO fetch_jobs (postRowId, priority, isWifiOnly)
+     SELECT rowId, ?, ? FROM posts
+     WHERE ${buildMembershipCondition(posts)} AND ${condition}
      ORDER BY rowId
      ${JOB_CONFLICT_CLAUSE}`,
     [priority, Number(isWifiOnly), ...posts.parameters],
@@ -54,8 +55,8 @@ export const enqueueRefetchJobs = (
   );
 
 const FETCH_JOB_SELECT = `
-  SELECT fetch_jobs.id, postId, priority, isWifiOnly, attemptCount
-  FROM fetch_jobs CROSS JOIN posts ON posts.id = postId`;
+  SELECT fetch_jobs.id, posts.id AS postId, priority, isWifiOnly, attemptCount
+  FROM fetch_jobs CROSS JOIN posts ON posts.rowId = postRowId`;
 
 type FetchJobRow = Omit<FetchJob, 'isWifiOnly'> & {isWifiOnly: number};
 
@@ -81,7 +82,7 @@ export const selectNextFetchJob = async (
   const [row] = await executor.query<FetchJobRow>(
     `${FETCH_JOB_SELECT}
      WHERE priority <= ? AND notBeforeMs <= ? AND deleted = 0
-     ORDER BY priority, fetch_jobs.id LIMIT 1`,
+     ORDER BY ${FETCH_JOB_ORDER}, fetch_jobs.id LIMIT 1`,
     [maxPriority, nowMs],
   );
   return toFetchJob(row);

@@ -13,12 +13,12 @@ export const buildImportStatus = (row: string): string => `
  */
 export const IMPORT_SCHEMA_STATEMENTS = [
   `CREATE TABLE import_posts (
-    postId TEXT NOT NULL PRIMARY KEY REFERENCES posts (id) ON DELETE CASCADE,
+    postRowId INTEGER PRIMARY KEY REFERENCES posts (rowId) ON DELETE CASCADE,
     status TEXT NOT NULL
-  ) STRICT, WITHOUT ROWID`,
+  ) STRICT`,
   'CREATE INDEX import_posts_by_status ON import_posts (status)',
   `CREATE TRIGGER import_status_updated AFTER UPDATE OF fetchOutcome, state ON posts
    WHEN (old.fetchOutcome, old.state) <> (new.fetchOutcome, new.state) BEGIN
-     UPDATE import_posts SET status = ${buildImportStatus('new')} WHERE postId = new.id;
+     UPDATE import_posts SET status = ${buildImportStatus('new')} WHERE postRowId = new.rowId;
    END`,
 ];

@@ -23,28 +23,9 @@ export const deleteNeedlessFetchJobs = async (
   posts: PostSet,
 ): Promise<void> => {
   await transaction.run(
-    `DELETE FROM fetch_jobs WHERE +priority >= ${JobPriority.bulk} AND postId IN (
-       SELECT id FROM posts WHERE id IN (${posts.sql}) AND contentLevel = ${ContentLevel.complete})`,
+    `DELETE FROM fetch_jobs WHERE +priority >= ${JobPriority.bulk} AND postRowId IN (
+       SELECT rowId FROM posts WHERE id IN (${posts.sql}) AND contentLevel = ${ContentLevel.complete})`,
     posts.parameters,
-  );
-};
-
-/**
- * Jobs run in id order, and an import inserts its posts from the bottom of the list to the top.
- * Negating the ids of the new jobs makes the posts that the user sees first load first.
- */
-export const reverseJobOrder = async (
-  transaction: SqlExecutor,
-  newPosts: PostSet,
-): Promise<void> => {
-  await transaction.run(
-    `UPDATE fetch_jobs SET id = -id WHERE postId IN (${newPosts.sql})`,
-    newPosts.parameters,
-  );
-  await transaction.run(
-    `UPDATE download_jobs SET id = -id
-     WHERE mediaId IN (SELECT id FROM media_items WHERE postId IN (${newPosts.sql}))`,
-    newPosts.parameters,
   );
 };
 
@@ -53,8 +34,8 @@ export const insertImportPosts = async (
   posts: PostSet,
 ): Promise<void> => {
   await transaction.run(
-    `INSERT INTO import_posts (postId, status)
-     SELECT id, ${buildImportStatus('posts')} FROM posts WHERE id IN (${posts.sql}) ON CONFLICT DO NOTHING`,
+    `INSERT INTO import_posts (postRowId, status)
+     SELECT rowId, ${buildImportStatus('posts')} FROM posts WHERE id IN (${posts.sql}) ON CONFLICT DO NOTHING`,
     posts.parameters,
   );
 };

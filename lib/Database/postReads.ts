@@ -17,12 +17,11 @@ const POST_JSON = `json_object(
   'isTextTruncated', ${buildJsonBoolean(`contentLevel = ${ContentLevel.truncated}`)},
   'hasUnsupportedMedia', ${buildJsonBoolean('hasUnsupportedMedia')},
   'isArchiveRequested', ${buildJsonBoolean('isArchiveRequested')},
-  'isFetchQueued', ${buildJsonBoolean(`EXISTS (SELECT 1 FROM fetch_jobs WHERE postId = posts.id AND priority < ${JobPriority.refetch})`)},
-  'isFetchPrioritized', ${buildJsonBoolean(`EXISTS (SELECT 1 FROM fetch_jobs WHERE postId = posts.id AND priority = ${JobPriority.user})`)},
+  'isFetchQueued', ${buildJsonBoolean(`EXISTS (SELECT 1 FROM fetch_jobs WHERE postRowId = posts.rowId AND priority < ${JobPriority.refetch})`)},
+  'isFetchPrioritized', ${buildJsonBoolean(`EXISTS (SELECT 1 FROM fetch_jobs WHERE postRowId = posts.rowId AND priority = ${JobPriority.user})`)},
   'queuedDownloads', (
     SELECT CASE min(isWifiOnly) WHEN 0 THEN 'any_network' WHEN 1 THEN 'wifi_only' ELSE 'none' END
-    FROM media_items JOIN download_jobs ON mediaId = media_items.id AND download_jobs.kind = 'media'
-    WHERE postId = posts.id),
+    FROM download_jobs WHERE postRowId = posts.rowId AND kind = 'media'),
   'media', json((
     SELECT json_group_array(${MEDIA_JSON} ORDER BY isQuoted, sortIndex)
     FROM media_items WHERE postId = posts.id)),
@@ -30,7 +29,8 @@ const POST_JSON = `json_object(
     SELECT json_group_array(json_object('id', tags.id, 'name', name) ORDER BY nameKey)
     FROM post_tags JOIN tags ON tags.id = tagId WHERE postId = posts.id)),
   'collectionIds', json((
-    SELECT json_group_array(collectionId) FROM collection_posts WHERE postId = posts.id)))`;
+    SELECT json_group_array(collectionId ORDER BY sortIndex)
+    FROM collection_posts JOIN collections ON collections.id = collectionId WHERE postId = posts.id)))`;
 
 /** In the order of `postIds`. Deleted and unknown posts are omitted. */
 export const selectPosts = async (

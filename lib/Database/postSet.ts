@@ -25,12 +25,16 @@ export const buildMembershipCondition = ({
   scanCondition,
 }: PostSet): string => scanCondition ?? `posts.id IN (${sql})`;
 
-/** The members of `posts` that satisfy `condition`, found by a scan. */
-export const filterPosts = (posts: PostSet, condition: string): PostSet => {
-  const scanCondition = `(${condition}) AND ${posts.scanCondition ?? `+posts.id IN (${posts.sql})`}`;
-  return {
-    sql: `SELECT id FROM main.posts NOT INDEXED WHERE ${scanCondition}`,
-    parameters: posts.parameters,
-    scanCondition,
-  };
-};
+/** For a scan of a table that has a `postId` column. */
+export const buildChildCondition = (posts: PostSet): string =>
+  posts === ALL_POSTS ? 'TRUE' : `+postId IN (${posts.sql})`;
+
+/** The posts that satisfy `scanCondition`. */
+export const createScannedPostSet = (
+  scanCondition: string,
+  parameters: readonly SqlValue[] = [],
+): PostSet => ({
+  sql: `SELECT id FROM main.posts WHERE ${scanCondition}`,
+  parameters,
+  scanCondition,
+});

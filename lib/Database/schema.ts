@@ -1,4 +1,5 @@
 import {IMPORT_SCHEMA_STATEMENTS} from './importSchema';
+import {JOB_SCHEMA_STATEMENTS} from './jobSchema';
 import {STORAGE_SCHEMA_STATEMENTS} from './storageSchema';
 
 // Schema 1. A released schema never changes: add a migration to migrations.ts instead.
@@ -105,39 +106,10 @@ const ORGANIZING_STATEMENTS = [
   'CREATE INDEX collection_posts_by_collection ON collection_posts (collectionId, addedAt)',
 ];
 
-// Jobs describe this phone only. notBeforeMs is the earliest start, in Unix milliseconds.
-const JOB_STATEMENTS = [
-  `CREATE TABLE fetch_jobs (
-    id INTEGER PRIMARY KEY AUTOINCREMENT,
-    postId TEXT NOT NULL UNIQUE REFERENCES posts (id) ON DELETE CASCADE,
-    priority INTEGER NOT NULL,
-    isWifiOnly INTEGER NOT NULL,
-    attemptCount INTEGER NOT NULL DEFAULT 0,
-    notBeforeMs INTEGER NOT NULL DEFAULT 0
-  ) STRICT`,
-  'CREATE INDEX fetch_jobs_by_priority ON fetch_jobs (priority, id)',
-  'CREATE INDEX fetch_jobs_delayed ON fetch_jobs (notBeforeMs) WHERE notBeforeMs > 0',
-  `CREATE TABLE download_jobs (
-    id INTEGER PRIMARY KEY AUTOINCREMENT,
-    kind TEXT NOT NULL CHECK (kind IN ('thumbnail', 'avatar', 'media')),
-    -- An avatar is shared by its author's posts, so its job has avatarUrl and no mediaId.
-    mediaId TEXT REFERENCES media_items (id) ON DELETE CASCADE,
-    avatarUrl TEXT UNIQUE,
-    priority INTEGER NOT NULL,
-    isWifiOnly INTEGER NOT NULL,
-    attemptCount INTEGER NOT NULL DEFAULT 0,
-    notBeforeMs INTEGER NOT NULL DEFAULT 0,
-    UNIQUE (mediaId, kind)
-  ) STRICT`,
-  `CREATE INDEX download_jobs_by_priority ON download_jobs (priority, kind = 'media', id)`,
-  `CREATE INDEX download_jobs_any_network ON download_jobs (priority, kind = 'media', id) WHERE NOT isWifiOnly`,
-  'CREATE INDEX download_jobs_delayed ON download_jobs (notBeforeMs) WHERE notBeforeMs > 0',
-];
-
 export const SCHEMA_STATEMENTS = [
   ...POST_STATEMENTS,
   ...ORGANIZING_STATEMENTS,
-  ...JOB_STATEMENTS,
+  ...JOB_SCHEMA_STATEMENTS,
   ...IMPORT_SCHEMA_STATEMENTS,
   ...STORAGE_SCHEMA_STATEMENTS,
 ];

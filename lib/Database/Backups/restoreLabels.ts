@@ -185,7 +185,7 @@ export const insertPlannedLinks = async (
      SELECT ${['incoming.postId', 'localId', ...linkColumns].join(', ')}
      FROM ${buildIncomingLinks(schema)}
        CROSS JOIN temp.restore_plan AS plan ON plan.postId = incoming.postId
-     WHERE ${buildActionCondition(linkingActions)}
+     WHERE ${buildActionCondition(linkingActions)} ORDER BY incoming.postId
      ON CONFLICT DO NOTHING`,
   );
 };

@@ -29,18 +29,24 @@ export const createPlannedPostSet = (
   parameters: [],
 });
 
+/** The plan lists the posts in the snapshot's storage order, so that a join by row id reads sequentially. */
 export const createPlanTables = async (
   transaction: SqlExecutor,
 ): Promise<void> => {
   await transaction.run(
-    'CREATE TEMP TABLE restore_plan (postId TEXT PRIMARY KEY, action TEXT NOT NULL) WITHOUT ROWID',
-  );
-  await transaction.run(
-    'CREATE INDEX temp.restore_plan_by_action ON restore_plan (action)',
+    `CREATE TEMP TABLE restore_plan (
+       postId TEXT NOT NULL, incomingRowId INTEGER, localRowId INTEGER, action TEXT NOT NULL)`,
   );
   await transaction.run(
     `CREATE TEMP TABLE restore_labels (
        tableName TEXT, snapshotId TEXT, localId TEXT NOT NULL, PRIMARY KEY (tableName, snapshotId)) WITHOUT ROWID`,
+  );
+};
+
+/** Call it when the plan is complete. */
+export const indexPlan = async (transaction: SqlExecutor): Promise<void> => {
+  await transaction.run(
+    'CREATE INDEX temp.restore_plan_by_post ON restore_plan (postId, action)',
   );
 };
 
@@ -56,12 +62,12 @@ export const dropPlanTables = async (
 export const planMerge = async (transaction: SqlExecutor): Promise<void> => {
   await transaction.run(
     `INSERT INTO temp.restore_plan
-     SELECT incoming.id, CASE
+     SELECT incoming.id, incoming.rowId, local.rowId, CASE
        WHEN local.id IS NULL THEN 'add'
        WHEN incoming.updatedAt > local.updatedAt THEN 'replace'
        WHEN incoming.updatedAt = local.updatedAt THEN 'extend'
        ELSE 'keep' END
-     FROM ${INCOMING_POSTS}`,
+     FROM ${INCOMING_POSTS} ORDER BY incoming.rowId`,
   );
 };
 
@@ -80,18 +86,19 @@ export const planOverwrite = async (
   // Equal savedAt identifies the snapshot's own post, to which an earlier restore gave a new row id.
   await transaction.run(
     `INSERT INTO temp.restore_plan
-     SELECT incoming.id, CASE
+     SELECT incoming.id, incoming.rowId, local.rowId, CASE
        WHEN local.id IS NULL THEN 'add'
        WHEN local.savedAt = incoming.savedAt OR NOT ${isNewer} THEN 'replace'
        WHEN local.updatedAt = '${NEVER_EDITED_AT}' THEN 'adopt'
        ELSE 'keep' END
-     FROM ${INCOMING_POSTS}`,
+     FROM ${INCOMING_POSTS} ORDER BY incoming.rowId`,
     parameters,
   );
   await transaction.run(
     `INSERT INTO temp.restore_plan
-     SELECT id, 'remove' FROM main.posts AS local
-     WHERE deleted = 0 AND NOT ${isNewer} AND id NOT IN (SELECT id FROM snapshot.posts)`,
+     SELECT id, NULL, rowId, 'remove' FROM main.posts AS local NOT INDEXED
+     WHERE deleted = 0 AND NOT ${isNewer}
+       AND rowId NOT IN (SELECT localRowId FROM temp.restore_plan WHERE localRowId IS NOT NULL)`,
     parameters,
   );
 };
@@ -102,7 +109,8 @@ export const planAdditions = async (
   posts: PostSet,
 ): Promise<void> => {
   await transaction.run(
-    `INSERT INTO temp.restore_plan SELECT id, 'add' FROM snapshot.posts WHERE id IN (${posts.sql})`,
+    `INSERT INTO temp.restore_plan
+     SELECT id, rowId, NULL, 'add' FROM snapshot.posts WHERE id IN (${posts.sql}) ORDER BY rowId`,
     posts.parameters,
   );
 };

@@ -17,26 +17,26 @@ const DEVICE_COLUMNS = {
   media_items: ['status', 'errorCode', 'bytes', 'localPath', 'thumbnailPath'],
 };
 
-/** The join order reads the wide rows in the order in which they are stored. */
 const PLANNED_PAIRS = `
-  snapshot.posts AS incoming
-  CROSS JOIN temp.restore_plan ON postId = incoming.id
-  CROSS JOIN main.posts AS local ON local.id = postId`;
+  temp.restore_plan NOT INDEXED
+  CROSS JOIN main.posts AS local ON local.rowId = localRowId
+  CROSS JOIN snapshot.posts AS incoming ON incoming.rowId = incomingRowId`;
+
+const POSTS_WITH_NEW_MEDIA_SELECT = `
+  SELECT postId FROM snapshot.media_items AS item WHERE NOT EXISTS (
+    SELECT 1 FROM main.media_items WHERE id = item.id AND (remoteUrl <> '' OR item.remoteUrl = ''))`;
 
 const FULLER_CONTENT_SELECT = `
   SELECT postId FROM ${PLANNED_PAIRS}
-  WHERE ${buildActionCondition(['replace', 'adopt', 'extend', 'keep'])} AND (
-    incoming.contentLevel > local.contentLevel OR (incoming.contentLevel = local.contentLevel AND (
-      octet_length(incoming.text) > octet_length(local.text)
-      OR ${['postedAt', 'avatarUrl', 'quotedPost', 'article']
-        .map(
-          column =>
-            `(local.${column} IS NULL AND incoming.${column} IS NOT NULL)`,
-        )
-        .join(' OR ')}
-      OR EXISTS (
-        SELECT 1 FROM snapshot.media_items AS item WHERE item.postId = incoming.id AND NOT EXISTS (
-          SELECT 1 FROM main.media_items WHERE id = item.id AND (remoteUrl <> '' OR item.remoteUrl = ''))))))`;
+  WHERE incoming.contentLevel > local.contentLevel OR (incoming.contentLevel = local.contentLevel AND (
+    octet_length(incoming.text) > octet_length(local.text)
+    OR ${['postedAt', 'avatarUrl', 'quotedPost', 'article']
+      .map(
+        column =>
+          `(local.${column} IS NULL AND incoming.${column} IS NOT NULL)`,
+      )
+      .join(' OR ')}
+    OR postId IN (${POSTS_WITH_NEW_MEDIA_SELECT})))`;
 
 /** The existing posts of which the snapshot has content that the vault lacks. */
 export const selectFullerPostIds = async (
@@ -77,29 +77,36 @@ export const countPlannedChanges = async (
   };
 };
 
-const copyAddedRows = async (
+/** `source` is the FROM, WHERE and ORDER BY of the snapshot's rows. */
+const copyRows = async (
   transaction: SqlExecutor,
   table: keyof typeof DEVICE_COLUMNS,
-  postIdColumn: string,
+  source: string,
 ): Promise<void> => {
   const columns = await selectColumnNames(transaction, table);
   const columnList = buildColumnList(
     columns.filter(column => !DEVICE_COLUMNS[table].includes(column)),
   );
   await transaction.run(
-    `INSERT INTO main.${table} (${columnList})
-     SELECT ${columnList} FROM snapshot.${table} AS incoming
-     WHERE (SELECT action FROM temp.restore_plan WHERE postId = incoming.${postIdColumn}) = 'add'
-     ORDER BY rowid
-     ON CONFLICT DO NOTHING`,
+    `INSERT INTO main.${table} (${columnList}) SELECT ${columnList} ${source} ON CONFLICT DO NOTHING`,
   );
 };
 
 export const insertPlannedPosts = async (
   transaction: SqlExecutor,
 ): Promise<void> => {
-  await copyAddedRows(transaction, 'posts', 'id');
-  await copyAddedRows(transaction, 'media_items', 'postId');
+  await copyRows(
+    transaction,
+    'posts',
+    `FROM temp.restore_plan AS plan CROSS JOIN snapshot.posts ON posts.rowId = incomingRowId
+     WHERE action = 'add' ORDER BY plan.rowid`,
+  );
+  await copyRows(
+    transaction,
+    'media_items',
+    `FROM snapshot.media_items AS item
+     WHERE (SELECT action FROM temp.restore_plan WHERE postId = item.postId) = 'add' ORDER BY rowid`,
+  );
   await transaction.run(
     `DELETE FROM main.tombstones WHERE EXISTS (SELECT 1 FROM main.posts WHERE id = tombstones.postId)`,
   );
@@ -115,13 +122,13 @@ export const updatePlannedEdits = async (
   await transaction.run(
     `UPDATE main.posts SET (rating, note, updatedAt, savedAt) = (edit.rating, edit.note, edit.updatedAt, edit.savedAt)
      FROM (
-       SELECT postId, incoming.rating, incoming.note, incoming.updatedAt, ${savedAt} AS savedAt
+       SELECT localRowId, incoming.rating, incoming.note, incoming.updatedAt, ${savedAt} AS savedAt
        FROM ${PLANNED_PAIRS}
        WHERE ${buildActionCondition(['replace', 'adopt'])}
          AND (local.rating, local.note, local.updatedAt, local.savedAt)
            <> (incoming.rating, incoming.note, incoming.updatedAt, ${savedAt})
      ) AS edit
-     WHERE id = postId`,
+     WHERE posts.rowId = localRowId`,
   );
 };
 

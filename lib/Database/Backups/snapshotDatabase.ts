@@ -14,13 +14,13 @@ export const disableDurability = async (database: Database): Promise<void> => {
   await database.query(`PRAGMA cache_size = -${CACHE_SIZE_KIB}`);
 };
 
-/** Drops the search triggers and the sort indexes, which a restore does not read. */
+/** Drops the triggers and the partial indexes, which a restore does not read. */
 export const dropDerivedObjects = async (
   transaction: SqlExecutor,
 ): Promise<void> => {
   const objects = await transaction.query<{type: string; name: string}>(
     `SELECT type, name FROM sqlite_schema
-     WHERE type = 'trigger' OR (type = 'index' AND tbl_name = 'posts' AND sql GLOB 'CREATE INDEX*')`,
+     WHERE type = 'trigger' OR (type = 'index' AND sql GLOB 'CREATE INDEX*WHERE*')`,
   );
   for (const {type, name} of objects) {
     await transaction.run(`DROP ${type} ${quoteIdentifier(name)}`);

@@ -1,6 +1,6 @@
 import {ContentLevel} from '../../../types/content';
 import type {SqlExecutor} from '../database';
-import {filterPosts, type PostSet} from '../postSet';
+import {createScannedPostSet, type PostSet} from '../postSet';
 
 const MISSING_MEDIA = `
   main.media_items CROSS JOIN main.posts ON posts.id = postId WHERE status = 'missing' AND deleted = 0`;
@@ -25,24 +25,14 @@ export const selectPostsWithMissingMedia = async (
 };
 
 /** Enqueuing a job again would lift its Wi-Fi restriction, so these are the posts that may get new ones. */
-export const excludeQueuedPosts = (posts: PostSet): PostSet =>
-  filterPosts(
-    posts,
-    `posts.id NOT IN (SELECT postId FROM main.fetch_jobs)
-     AND posts.id NOT IN (
-       SELECT postId FROM main.download_jobs AS job CROSS JOIN main.media_items AS item ON item.id = mediaId
-       WHERE job.kind = 'media')`,
-  );
+export const UNQUEUED_POSTS = createScannedPostSet(
+  `NOT EXISTS (SELECT 1 FROM main.fetch_jobs WHERE postRowId = posts.rowId)
+   AND NOT EXISTS (SELECT 1 FROM main.download_jobs WHERE postRowId = posts.rowId AND kind = 'media')`,
+);
 
-export const filterUnfetchedPosts = (posts: PostSet): PostSet =>
-  filterPosts(posts, `fetchOutcome <> 'fetched'`);
-
-export const filterTruncatedPosts = (posts: PostSet): PostSet =>
-  filterPosts(posts, `contentLevel = ${ContentLevel.truncated}`);
-
-export const filterPostsLackingImages = (posts: PostSet): PostSet =>
-  filterPosts(
-    posts,
-    `(avatarUrl IS NOT NULL AND avatarPath IS NULL)
-     OR EXISTS (SELECT 1 FROM main.media_items WHERE postId = posts.id AND thumbnailUrl IS NOT NULL AND thumbnailPath IS NULL)`,
+/** The posts with truncated text that were inserted after the row `maxRowId`. */
+export const createNewTruncatedPostSet = (maxRowId: number): PostSet =>
+  createScannedPostSet(
+    `posts.rowId > ? AND contentLevel = ${ContentLevel.truncated}`,
+    [maxRowId],
   );

@@ -1,7 +1,11 @@
 import {JobPriority} from '../../../types/jobs';
 import type {MediaKind} from '../../../types/post';
 import type {SqlExecutor} from '../database';
-import type {PostSet} from '../postSet';
+import {
+  buildChildCondition,
+  buildMembershipCondition,
+  type PostSet,
+} from '../postSet';
 
 /** A file named `{postId}_{mediaId}.{extension}`. */
 export interface MediaFile {
@@ -55,7 +59,7 @@ export const disconnectAbsentMedia = async (
 ): Promise<void> => {
   await transaction.run(
     `UPDATE main.media_items AS item SET status = 'pending', localPath = NULL, bytes = 0
-     WHERE status = 'done' AND +postId IN (${posts.sql}) AND NOT EXISTS (
+     WHERE status = 'done' AND ${buildChildCondition(posts)} AND NOT EXISTS (
        SELECT 1 FROM temp.present_media WHERE (postId, mediaId, name) = (item.postId, item.id, item.localPath))`,
     posts.parameters,
   );
@@ -72,7 +76,7 @@ export const selectUnconnectedFiles = (
     `SELECT name, postId, mediaId, kind FROM temp.present_media AS file
      WHERE (postId, mediaId) > (?, ?)
        AND NOT EXISTS (SELECT 1 FROM main.media_items WHERE id = mediaId AND status = 'done')
-       AND +postId IN (${posts.sql})
+       AND EXISTS (SELECT 1 FROM main.posts WHERE id = postId) AND ${buildChildCondition(posts)}
      ORDER BY postId, mediaId LIMIT ?`,
     [
       previousFile?.postId ?? '',
@@ -111,7 +115,7 @@ export const deleteNeedlessMediaJobs = async (
 
 /** A post keeps its queued fetch when a restore supplies its content first. */
 const IS_FETCH_DUE = `(fetchOutcome IN ('pending', 'network') OR EXISTS (
-  SELECT 1 FROM main.fetch_jobs WHERE postId = posts.id AND priority < ${JobPriority.refetch}))`;
+  SELECT 1 FROM main.fetch_jobs WHERE postRowId = posts.rowId AND priority < ${JobPriority.refetch}))`;
 
 /** Requested media is missing when no download, and no fetch that would start one, is due. */
 export const markUnqueuedMediaMissing = async (
@@ -119,11 +123,12 @@ export const markUnqueuedMediaMissing = async (
   posts: PostSet,
 ): Promise<void> => {
   await transaction.run(
-    `UPDATE main.media_items AS item SET status = 'missing'
-     WHERE status IN ('pending', 'downloading') AND +postId IN (${posts.sql})
-       AND (SELECT isArchiveRequested AND (item.remoteUrl = '' OR NOT ${IS_FETCH_DUE})
-            FROM main.posts WHERE id = item.postId)
-       AND NOT EXISTS (SELECT 1 FROM main.download_jobs WHERE mediaId = item.id AND kind = 'media')`,
+    `UPDATE main.media_items SET status = 'missing' WHERE rowid IN (
+       SELECT item.rowid FROM main.posts CROSS JOIN main.media_items AS item ON postId = posts.id
+       WHERE ${buildMembershipCondition(posts)} AND isArchiveRequested AND status IN ('pending', 'downloading')
+         AND (remoteUrl = '' OR NOT ${IS_FETCH_DUE})
+         AND NOT EXISTS (
+           SELECT 1 FROM main.download_jobs WHERE (postRowId, kind, mediaId) = (posts.rowId, 'media', item.id)))`,
     posts.parameters,
   );
 };
@@ -135,7 +140,7 @@ export const reconnectThumbnails = async (
   const presentName = `(SELECT min(name) FROM temp.present_thumbnails WHERE postId = item.postId AND mediaId = item.id)`;
   await transaction.run(
     `UPDATE main.media_items AS item SET thumbnailPath = ${presentName}
-     WHERE thumbnailPath IS NOT ${presentName} AND +postId IN (${posts.sql})`,
+     WHERE thumbnailPath IS NOT ${presentName} AND ${buildChildCondition(posts)}`,
     posts.parameters,
   );
 };
@@ -145,7 +150,7 @@ export const selectAvatarUrls = async (
   posts: PostSet,
 ): Promise<string[]> => {
   const rows = await executor.query<{avatarUrl: string}>(
-    `SELECT DISTINCT avatarUrl FROM main.posts NOT INDEXED WHERE avatarUrl IS NOT NULL AND +id IN (${posts.sql})`,
+    `SELECT DISTINCT avatarUrl FROM main.posts WHERE ${buildMembershipCondition(posts)} AND +avatarUrl IS NOT NULL`,
     posts.parameters,
   );
   return rows.map(row => row.avatarUrl);

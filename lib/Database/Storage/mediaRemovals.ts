@@ -8,7 +8,7 @@ export const disconnectMedia = async (
 ): Promise<void> => {
   await transaction.run(
     `DELETE FROM download_jobs
-     WHERE kind = 'media' AND mediaId IN (SELECT id FROM media_items WHERE postId IN (${posts.sql}))`,
+     WHERE kind = 'media' AND postRowId IN (SELECT rowId FROM posts WHERE id IN (${posts.sql}))`,
     posts.parameters,
   );
   await transaction.run(

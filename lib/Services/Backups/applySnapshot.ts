@@ -4,6 +4,10 @@ import type {
   SnapshotManifest,
 } from '../../../types/snapshot';
 import {
+  MEDIA_INDEX_NAMES,
+  runWithoutIndexes,
+} from '../../Database/Backups/indexes';
+import {
   applyLabelChanges,
   deleteStaleLinks,
   insertLabelMappings,
@@ -18,6 +22,7 @@ import {
 import {
   createPlanTables,
   dropPlanTables,
+  indexPlan,
   planAdditions,
   planMerge,
   planOverwrite,
@@ -55,6 +60,8 @@ interface RestorePlan {
   labels: {schema: LabelSchema; changes: LabelChanges}[];
   /** The kinds of label whose links the snapshot holds in full, so that it can drop local ones. */
   replacedLabels: LabelSchema[];
+  /** True when most posts of the restored vault are added ones. */
+  shouldRebuildIndexes: boolean;
 }
 
 /** A merge does not bring back a label that was renamed or deleted here and that no post would get. */
@@ -94,6 +101,7 @@ const createPlan = async (
   } else {
     await planAdditions(transaction, LOST_POSTS);
   }
+  await indexPlan(transaction);
   const labels: RestorePlan['labels'] = [];
   for (const schema of LABEL_SCHEMAS) {
     labels.push({schema, changes: await planLabels(transaction, schema, mode)});
@@ -107,7 +115,16 @@ const createPlan = async (
     replacedLabels,
     createPostSet(fullerPostIds),
   );
-  return {mode, counts, fullerPostIds, labels, replacedLabels};
+  const shouldRebuildIndexes =
+    counts.addedCount > counts.changedCount + counts.keptCount;
+  return {
+    mode,
+    counts,
+    fullerPostIds,
+    labels,
+    replacedLabels,
+    shouldRebuildIndexes,
+  };
 };
 
 /** Plans the restore of the attached snapshot and runs `work`, all in one transaction. */
@@ -145,10 +162,20 @@ const mergeFullerContent = async (
 export const applyRestorePlan = async (
   vault: Vault,
   transaction: SqlExecutor,
-  {mode, fullerPostIds, labels, replacedLabels}: RestorePlan,
+  {
+    mode,
+    fullerPostIds,
+    labels,
+    replacedLabels,
+    shouldRebuildIndexes,
+  }: RestorePlan,
 ): Promise<void> => {
   await deletePlannedPosts(transaction, getCurrentTimestamp(vault));
-  await insertPlannedPosts(transaction);
+  await runWithoutIndexes(
+    transaction,
+    shouldRebuildIndexes ? MEDIA_INDEX_NAMES : [],
+    () => insertPlannedPosts(transaction),
+  );
   await updatePlannedEdits(transaction, {
     shouldReplaceSavedAt: mode === 'overwrite',
   });

@@ -48,7 +48,7 @@ export const copySnapshotToLocal = async (
   await requireFreeSpace(
     fileSystem,
     getSnapshotBytes(manifest),
-    'download this snapshot',
+    'copy this backup',
   );
   for (const [partIndex, part] of parts.entries()) {
     await copyFileToLocal(transfer, part.name);

@@ -1,6 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import type {SnapshotManifest} from '../../../types/snapshot';
 import {
+  MEDIA_INDEX_NAMES,
+  runWithoutIndexes,
+} from '../../Database/Backups/indexes';
+import {
   attachSnapshotDatabase,
   detachSnapshotDatabase,
   disableDurability,
@@ -105,7 +109,9 @@ export const loadSnapshot = async (
       if (options.isTemporary && manifest.schemaVersion === migrations.length) {
         await dropDerivedObjects(transaction);
       }
-      await insertParts(context, transaction, directory, manifest, options);
+      await runWithoutIndexes(transaction, MEDIA_INDEX_NAMES, () =>
+        insertParts(context, transaction, directory, manifest, options),
+      );
     })
     .catch(error => {
       throw isDataError(error)

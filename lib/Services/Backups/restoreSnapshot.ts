@@ -1,4 +1,3 @@
-import {JobPriority} from '../../../types/jobs';
 import type {
   RestoreCounts,
   RestoreMode,
@@ -6,17 +5,16 @@ import type {
   RestoreResult,
   SnapshotManifest,
 } from '../../../types/snapshot';
-import {createPlannedPostSet} from '../../Database/Backups/restorePlan';
-import {enqueueRefetchJobs} from '../../Database/fetchJobs';
-import {ALL_POSTS} from '../../Database/postSet';
 import {
-  filterTruncatedPosts,
-  selectMissingMediaCount,
-} from '../../Database/Repair/incompletePosts';
+  LIST_INDEX_NAMES,
+  runWithoutIndexes,
+} from '../../Database/Backups/indexes';
+import {selectMaxRowId} from '../../Database/Backups/snapshotParts';
+import {selectMissingMediaCount} from '../../Database/Repair/incompletePosts';
 import {UserError} from '../../Helpers/userError';
 import {purgeDeletedPosts} from '../Posts/purgePosts';
 import {requestPostFileBackfill} from '../Repair/postFileBackfill';
-import {reconcilePosts} from '../Repair/reconnectFiles';
+import {reconcileVault} from '../Repair/reconcileVault';
 import type {Vault} from '../Vault/vault';
 import {applyRestorePlan, runWithRestorePlan} from './applySnapshot';
 import {runBackupOperation} from './backupContext';
@@ -51,15 +49,14 @@ const commitRestore = (
       ADDED_BYTES_FACTOR * addedShare * getSnapshotBytes(manifest),
       'restore this snapshot',
     );
-    await applyRestorePlan(vault, transaction, plan);
-    onProgress?.(0.5);
-    await reconcilePosts(vault, transaction, ALL_POSTS);
-    await enqueueRefetchJobs(
+    const previousMaxRowId = await selectMaxRowId(transaction);
+    await runWithoutIndexes(
       transaction,
-      filterTruncatedPosts(createPlannedPostSet(['add'])),
-      {
-        priority: JobPriority.refetch,
-        isWifiOnly: true,
+      plan.shouldRebuildIndexes ? LIST_INDEX_NAMES : [],
+      async () => {
+        await applyRestorePlan(vault, transaction, plan);
+        onProgress?.(0.5);
+        await reconcileVault(vault, transaction, {previousMaxRowId});
       },
     );
     return {

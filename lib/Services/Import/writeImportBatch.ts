@@ -19,7 +19,6 @@ import {enqueueFetchJobs, enqueueRefetchJobs} from '../../Database/fetchJobs';
 import {
   deleteNeedlessFetchJobs,
   insertImportPosts,
-  reverseJobOrder,
   selectContentLevels,
 } from '../../Database/imports';
 import {storeContentRecords} from '../../Database/postContent';
@@ -119,7 +118,6 @@ export const writeImportBatch = (
       await attachLabels(transaction, posts, options, savedAt);
 
       await enqueueJobs(transaction, posts, records, options.isWifiOnly);
-      await reverseJobOrder(transaction, newPosts);
       await insertImportPosts(transaction, posts);
     },
   );

@@ -1,14 +1,5 @@
-import {JobPriority} from '../../../types/jobs';
 import type {SqlExecutor} from '../../Database/database';
-import {enqueueDownloadJobs} from '../../Database/downloadJobs';
-import {enqueueFetchJobs} from '../../Database/fetchJobs';
 import type {PostSet} from '../../Database/postSet';
-import {refreshPostStates} from '../../Database/postStates';
-import {
-  excludeQueuedPosts,
-  filterPostsLackingImages,
-  filterUnfetchedPosts,
-} from '../../Database/Repair/incompletePosts';
 import {
   connectMediaFiles,
   createFileTables,
@@ -32,7 +23,7 @@ import {parseMediaFileNames} from './mediaFileNames';
 export const NAME_BATCH_SIZE = 2000;
 export const FILE_BATCH_SIZE = 250;
 
-interface ReconnectOptions {
+export interface ReconnectOptions {
   /** Media files that count as absent although they exist. */
   emptyFileNames?: ReadonlySet<string>;
 }
@@ -144,40 +135,5 @@ export const reconnectFiles = async (
   await reconnectThumbnails(transaction, posts);
   await dropFileTables(transaction);
   await reconnectAvatars(vault, transaction, posts);
-  return reconnectedCount;
-};
-
-/** Does what `reconnectFiles` does, derives the states, and queues the absent content and thumbnails. */
-export const reconcilePosts = async (
-  vault: Vault,
-  transaction: SqlExecutor,
-  posts: PostSet,
-  options?: ReconnectOptions,
-): Promise<number> => {
-  const reconnectedCount = await reconnectFiles(
-    vault,
-    transaction,
-    posts,
-    options,
-  );
-  await refreshPostStates(transaction, posts);
-  const priority = JobPriority.bulk;
-  // A fetch starts the downloads of its post's media, for which the user did not ask just now.
-  await enqueueFetchJobs(
-    transaction,
-    excludeQueuedPosts(filterUnfetchedPosts(posts)),
-    {
-      priority,
-      isWifiOnly: true,
-    },
-  );
-  await enqueueDownloadJobs(
-    transaction,
-    excludeQueuedPosts(filterPostsLackingImages(posts)),
-    {
-      priority,
-      isWifiOnly: false,
-    },
-  );
   return reconnectedCount;
 };

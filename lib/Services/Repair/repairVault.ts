@@ -1,8 +1,9 @@
 import type {RepairSummary} from '../../../types/snapshot';
 import {createPlannedPostSet} from '../../Database/Backups/restorePlan';
+import {selectMaxRowId} from '../../Database/Backups/snapshotParts';
 import {runWithSmallCache} from '../../Database/database';
 import {storeContentRecords} from '../../Database/postContent';
-import {ALL_POSTS, createPostSet} from '../../Database/postSet';
+import {createPostSet} from '../../Database/postSet';
 import {refreshPostStates} from '../../Database/postStates';
 import {selectMissingMediaCount} from '../../Database/Repair/incompletePosts';
 import {
@@ -32,11 +33,11 @@ import {getCurrentTimestamp, type Vault} from '../Vault/vault';
 import {parseMediaFileNames} from './mediaFileNames';
 import {requestPostFileBackfill} from './postFileBackfill';
 import {readPostFile} from './readPostFile';
+import {reconcileVault} from './reconcileVault';
 import {
   FILE_BATCH_SIZE,
   NAME_BATCH_SIZE,
   readMediaFileSizes,
-  reconcilePosts,
 } from './reconnectFiles';
 
 /** Records the posts that have media files, and resolves with the names of the empty files. */
@@ -165,6 +166,7 @@ const runRepair = async (
   {onProgress}: ProgressOptions,
 ): Promise<RepairSummary> => {
   await purgeDeletedPosts(vault);
+  const previousMaxRowId = await selectMaxRowId(vault.database);
   await createCandidateTable(vault.database);
   const emptyFileNames = await scanMediaFiles(vault, {
     onProgress: scaleProgress(onProgress, 0, 0.3),
@@ -178,7 +180,8 @@ const runRepair = async (
   onProgress?.(0.85);
   return vault.database.runTransaction(async transaction => ({
     restoredCount: snapshotPostCount + filePostCount,
-    reconnectedCount: await reconcilePosts(vault, transaction, ALL_POSTS, {
+    reconnectedCount: await reconcileVault(vault, transaction, {
+      previousMaxRowId,
       emptyFileNames,
     }),
     missingCount: await selectMissingMediaCount(transaction),

@@ -10,6 +10,7 @@ import {
   reorderCollections,
 } from '../../../lib/Services/Organizing/collections';
 import {deletePosts} from '../../../lib/Services/Posts/deletePosts';
+import {getPost} from '../../../lib/Services/Posts/readPosts';
 import {
   createVaultWithIds,
   createVaultWithPosts,
@@ -90,6 +91,18 @@ test('a reorder puts the collections that it omits last', async () => {
   await reorderCollections(vault, [ids[2], ids[1]]);
 
   expect(await listNames(vault)).toEqual(['C', 'B', 'A']);
+});
+
+test("a post lists its collections in the user's order", async () => {
+  const {vault, ids} = await createCollections('A', 'B', 'C');
+  for (const collectionId of ids) {
+    await addPostsToCollection(vault, ['1'], collectionId);
+  }
+  const descendingIds = [...ids].sort().reverse();
+
+  await reorderCollections(vault, descendingIds);
+
+  expect((await getPost(vault, '1')).collectionIds).toEqual(descendingIds);
 });
 
 test('deleting a collection keeps its posts', async () => {

@@ -61,7 +61,7 @@ export const countPostsByState = async (vault: TestVault) => {
 
 /** Each selects no row once the queues are empty. */
 const INVARIANT_QUERIES = {
-  'remaining fetch job': 'SELECT postId FROM fetch_jobs',
+  'remaining fetch job': 'SELECT id FROM fetch_jobs',
   'remaining download job': 'SELECT id FROM download_jobs',
   'remaining removal': 'SELECT fileName FROM media_removals',
   'unindexed post': 'SELECT postRowId FROM search_stale',
