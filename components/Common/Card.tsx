@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {View, type ViewProps} from 'react-native';
 import {createThemedStyles} from '../../lib/Stores/useTheme';
-import {RADII, SPACING} from '../../styles/metrics';
+import {getCardFrame} from '../../styles/cardFrame';
+import {SPACING} from '../../styles/metrics';
 
 interface CardProps extends ViewProps {
   isPadded?: boolean;
@@ -22,12 +23,6 @@ export const Card = ({
 };
 
 const useStyles = createThemedStyles(colors => ({
-  card: {
-    overflow: 'hidden',
-    borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  card: getCardFrame(colors),
   padded: {gap: SPACING.md, padding: SPACING.lg},
 }));

@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {View, type AccessibilityProps} from 'react-native';
 import {useDownloadProgress} from '../../../lib/Stores/useDownloadStatus';
 import {createThemedStyles} from '../../../lib/Stores/useTheme';
-import {RADII} from '../../../styles/metrics';
+import {getCardFrame} from '../../../styles/cardFrame';
 import type {Post} from '../../../types/post';
 import {MediaBadge} from '../MediaBadge';
 import {MediaThumbnail} from '../MediaThumbnail';
@@ -89,13 +89,7 @@ const DownloadProgress = ({post}: {post: Post}): ReactElement => (
 );
 
 const useStyles = createThemedStyles(colors => ({
-  card: {
-    overflow: 'hidden',
-    borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  card: getCardFrame(colors),
   selected: {borderColor: colors.accent},
   thumbnail: {width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE},
   progress: {position: 'absolute', left: 0, right: 0, bottom: 0},
