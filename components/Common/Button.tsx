@@ -12,9 +12,10 @@ const VARIANT_TONES = {
   secondary: 'onAccentSoft',
   danger: 'inverse',
   quiet: 'accent',
+  quietDanger: 'danger',
 } as const;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof VARIANT_TONES;
@@ -84,5 +85,6 @@ const useStyles = createThemedStyles(colors => ({
   secondary: {backgroundColor: colors.accentSoft},
   danger: {backgroundColor: colors.danger},
   quiet: {backgroundColor: colors.transparent},
+  quietDanger: {backgroundColor: colors.transparent},
   label: {flexShrink: 1},
 }));

@@ -23,7 +23,6 @@ import {ErrorState} from '../Common/ErrorState';
 import {IconTile} from '../Common/IconTile';
 import {MediaThumbnail} from '../Common/MediaThumbnail';
 import {Row} from '../Common/Row';
-import {RowGroup} from '../Common/RowGroup';
 import {SelectionMark} from '../Common/SelectionMark';
 import {RowGroupSkeleton} from '../Common/Skeleton';
 import {NameSheet} from './NameSheet';
@@ -77,42 +76,48 @@ const CollectionForm = ({onClose, postIds}: PostsFormProps): ReactElement => {
   );
 
   return (
-    <SheetLayout
-      title="Collections"
-      subtitle={`Choose where to keep ${describePosts(postIds)}`}
-      headerAction={{label: 'Done', onPress: onClose}}
-      footer={
-        <Button
-          label="New collection"
-          icon={faPlus}
-          variant="secondary"
-          onPress={() => setIsNaming(true)}
-        />
-      }>
-      {!choices &&
-        (hasFailed ? (
-          <ErrorState
-            title="Couldn't load your collections"
-            message="Nothing was changed."
-            onRetry={reload}
+    <>
+      <SheetLayout
+        title="Collections"
+        subtitle={`Choose where to keep ${describePosts(postIds)}`}
+        headerAction={{label: 'Done', onPress: onClose}}
+        rows={
+          choices?.length
+            ? {
+                items: choices,
+                getKey: choice => choice.id,
+                renderRow: choice => (
+                  <CollectionRow choice={choice} postIds={postIds} />
+                ),
+              }
+            : undefined
+        }
+        footer={
+          <Button
+            label="New collection"
+            icon={faPlus}
+            variant="secondary"
+            onPress={() => setIsNaming(true)}
           />
-        ) : (
-          <RowGroupSkeleton rowCount={2} />
-        ))}
-      {choices?.length === 0 && (
-        <EmptyState
-          icon={faFolder}
-          title="No collections yet"
-          message="Create one to keep related posts together."
-        />
-      )}
-      {!!choices?.length && (
-        <RowGroup>
-          {choices.map(choice => (
-            <CollectionRow key={choice.id} choice={choice} postIds={postIds} />
+        }>
+        {!choices &&
+          (hasFailed ? (
+            <ErrorState
+              title="Couldn't load your collections"
+              message="Nothing was changed."
+              onRetry={reload}
+            />
+          ) : (
+            <RowGroupSkeleton rowCount={2} />
           ))}
-        </RowGroup>
-      )}
+        {choices?.length === 0 && (
+          <EmptyState
+            icon={faFolder}
+            title="No collections yet"
+            message="Create one to keep related posts together."
+          />
+        )}
+      </SheetLayout>
       <NameSheet
         isVisible={isNaming}
         onClose={() => setIsNaming(false)}
@@ -124,7 +129,7 @@ const CollectionForm = ({onClose, postIds}: PostsFormProps): ReactElement => {
           addPosts.run((await createCollection(vault, name)).id)
         }
       />
-    </SheetLayout>
+    </>
   );
 };
 

@@ -2,14 +2,15 @@ import type {ReactElement} from 'react';
 import {SheetLayout, type SheetLayoutProps} from './SheetLayout';
 import {SheetPortal, type SheetPortalProps} from './SheetPortal';
 
-type SheetProps = SheetLayoutProps & Omit<SheetPortalProps, 'children'>;
+type SheetProps<Item> = SheetLayoutProps<Item> &
+  Omit<SheetPortalProps, 'children'>;
 
 /** A slide-up sheet. One with a text input composes `SheetPortal` and `SheetLayout` itself, as `NameSheet` does. */
-export const Sheet = ({
+export const Sheet = <Item,>({
   isVisible,
   onClose,
   ...layoutProps
-}: SheetProps): ReactElement => (
+}: SheetProps<Item>): ReactElement => (
   <SheetPortal isVisible={isVisible} onClose={onClose}>
     <SheetLayout {...layoutProps} />
   </SheetPortal>

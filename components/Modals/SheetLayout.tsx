@@ -1,5 +1,5 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, View, type ScrollViewProps} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -12,40 +12,49 @@ import {
   TOUCH_TARGET_SIZE,
 } from '../../styles/metrics';
 import {AppText} from '../Common/AppText';
-import {Button} from '../Common/Button';
+import {Button, type ButtonProps} from '../Common/Button';
 import {useAnnouncement} from '../Common/useAnnouncement';
 import {useSheetControls} from './sheetControls';
+import {SheetRowList, type SheetRows} from './SheetRowList';
 
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
-export interface SheetLayoutProps {
+export interface SheetLayoutProps<Item> {
   title: string;
   subtitle?: string;
-  headerAction?: {label: string; onPress(): void; isDisabled?: boolean};
+  headerAction?: Pick<
+    ButtonProps,
+    'label' | 'onPress' | 'isDisabled' | 'variant'
+  >;
   /** False for a body that scrolls itself, such as a list. It then has no padding and needs a height. */
   isScrollable?: boolean;
   /** Buttons that stay below the body and above the keyboard. */
   footer?: ReactNode;
+  /** A body of any number of rows. While it is set, it replaces `children`. */
+  rows?: SheetRows<Item>;
   children?: ReactNode;
 }
 
 /** The header, body and footer inside a `SheetPortal`. Dragging the header down closes the sheet. */
-export const SheetLayout = ({
+export const SheetLayout = <Item,>({
   title,
   subtitle,
   headerAction,
   isScrollable = true,
   footer,
+  rows,
   children,
-}: SheetLayoutProps): ReactElement => {
+}: SheetLayoutProps<Item>): ReactElement => {
   const styles = useStyles();
   const {dragOffset, onDismiss, canPinFooter} = useSheetControls();
   const [bodyHeight, setBodyHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isOverflowing = bodyHeight > 0 && contentHeight - bodyHeight > 1;
   useAnnouncement(title);
-  const isFooterPinned = canPinFooter || !isScrollable;
+  const isFooterPinned = canPinFooter || !isScrollable || rows !== undefined;
 
   const dragGesture = Gesture.Pan()
     .enabled(Boolean(onDismiss))
@@ -66,10 +75,39 @@ export const SheetLayout = ({
       dragOffset.set(withTiming(0, {duration: ANIMATION_DURATION_MS}));
     });
 
+  const scrollProps: ScrollViewProps = {
+    keyboardShouldPersistTaps: 'handled',
+    alwaysBounceVertical: false,
+    scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
+    onScroll: event => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
+    onLayout: event => setBodyHeight(event.nativeEvent.layout.height),
+    onContentSizeChange: (_width, height) => setContentHeight(height),
+    contentContainerStyle: [styles.content, !rows && styles.spacedContent],
+  };
+
+  const renderBody = (): ReactElement => {
+    if (rows) {
+      return <SheetRowList {...rows} {...scrollProps} />;
+    }
+    return isScrollable ? (
+      <ScrollView {...scrollProps}>
+        {children}
+        {!isFooterPinned && footer}
+      </ScrollView>
+    ) : (
+      <View style={styles.shrinkable}>{children}</View>
+    );
+  };
+
   return (
     <View role="dialog" aria-label={title} style={styles.shrinkable}>
       <GestureDetector gesture={dragGesture}>
-        <View collapsable={false} style={styles.header}>
+        <View
+          collapsable={false}
+          style={[
+            styles.header,
+            isOverflowing && isScrolled && styles.dividedHeader,
+          ]}>
           <View style={[styles.handle, !onDismiss && styles.hidden]} />
           <View style={styles.titleRow}>
             <AppText
@@ -82,8 +120,8 @@ export const SheetLayout = ({
             </AppText>
             {headerAction && (
               <Button
-                {...headerAction}
                 variant="quiet"
+                {...headerAction}
                 isCompact
                 style={styles.headerAction}
               />
@@ -96,19 +134,7 @@ export const SheetLayout = ({
           )}
         </View>
       </GestureDetector>
-      {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}
-          onContentSizeChange={(_width, height) => setContentHeight(height)}
-          contentContainerStyle={styles.content}>
-          {children}
-          {!isFooterPinned && footer}
-        </ScrollView>
-      ) : (
-        <View style={styles.shrinkable}>{children}</View>
-      )}
+      {renderBody()}
       {isFooterPinned && footer && (
         <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>
           {footer}
@@ -120,7 +146,13 @@ export const SheetLayout = ({
 
 const useStyles = createThemedStyles(colors => ({
   shrinkable: {flexShrink: 1},
-  header: {paddingTop: SPACING.sm, paddingHorizontal: SPACING.page},
+  header: {
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.page,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.transparent,
+  },
+  dividedHeader: {borderBottomColor: colors.border},
   handle: {
     alignSelf: 'center',
     width: 36,
@@ -137,8 +169,8 @@ const useStyles = createThemedStyles(colors => ({
   title: {flex: 1, paddingVertical: SPACING.sm},
   headerAction: {marginRight: -SPACING.md},
   subtitle: {marginTop: -SPACING.xs, marginBottom: SPACING.sm},
+  spacedContent: {gap: SPACING.md},
   content: {
-    gap: SPACING.md,
     paddingHorizontal: SPACING.page,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,

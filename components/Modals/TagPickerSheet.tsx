@@ -1,13 +1,14 @@
+import {faTag} from '@fortawesome/free-solid-svg-icons/faTag';
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState, type ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {formatCount} from '../../lib/Helpers/formatting';
 import {filterTagsByName} from '../../lib/Helpers/postFilters';
-import {createThemedStyles} from '../../lib/Stores/useTheme';
 import {SPACING} from '../../styles/metrics';
 import type {TagSummary} from '../../types/organizing';
 import {AppText} from '../Common/AppText';
 import {Row} from '../Common/Row';
+import {RowGroupCell} from '../Common/RowGroupCell';
 import {SearchField} from '../Common/SearchField';
 import {SelectionMark} from '../Common/SelectionMark';
 import {SheetLayout} from './SheetLayout';
@@ -44,7 +45,6 @@ const TagPicker = ({
   onTagPress,
   ...layoutProps
 }: TagPickerProps): ReactElement => {
-  const styles = useStyles();
   const {height: windowHeight} = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
   const matchingTags = useMemo(
@@ -73,22 +73,25 @@ const TagPicker = ({
               No tag has this name.
             </AppText>
           }
-          renderItem={({item: tag}) => {
+          contentContainerStyle={styles.content}
+          renderItem={({item: tag, index}) => {
             const isSelected = selectedIds?.includes(tag.id);
             return (
-              <Row
-                role={selectedIds ? 'checkbox' : 'button'}
-                aria-checked={isSelected}
-                leading={
-                  isSelected !== undefined && (
-                    <SelectionMark isSelected={isSelected} />
-                  )
-                }
-                title={tag.name}
-                value={formatCount(tag.postCount, 'post')}
-                hasChevron={false}
-                onPress={() => onTagPress(tag)}
-              />
+              <RowGroupCell index={index} rowCount={matchingTags.length}>
+                <Row
+                  role={selectedIds ? 'checkbox' : 'button'}
+                  aria-checked={isSelected}
+                  icon={faTag}
+                  title={tag.name}
+                  subtitle={formatCount(tag.postCount, 'post')}
+                  trailing={
+                    isSelected !== undefined && (
+                      <SelectionMark isSelected={isSelected} />
+                    )
+                  }
+                  onPress={() => onTagPress(tag)}
+                />
+              </RowGroupCell>
             );
           }}
         />
@@ -97,8 +100,9 @@ const TagPicker = ({
   );
 };
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   searchField: {marginHorizontal: SPACING.page, marginBottom: SPACING.md},
-  list: {flexShrink: 1, borderTopWidth: 1, borderTopColor: colors.border},
+  list: {flexShrink: 1},
+  content: {paddingHorizontal: SPACING.page, paddingBottom: SPACING.sm},
   message: {padding: SPACING.xl},
-}));
+});

@@ -86,16 +86,19 @@ export const AboutScreen = (): ReactElement => {
         onClose={closeLibraryList}
         title="Open-source libraries"
         subtitle="Under the MIT License"
-        headerAction={{label: 'Done', onPress: closeLibraryList}}>
-        {MIT_LICENSE_PACKAGES.map(name => (
-          <AppText key={name}>{name}</AppText>
-        ))}
-      </Sheet>
+        headerAction={{label: 'Done', onPress: closeLibraryList}}
+        rows={{
+          items: MIT_LICENSE_PACKAGES,
+          getKey: name => name,
+          renderRow: name => <AppText style={styles.library}>{name}</AppText>,
+        }}
+      />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
   identity: {alignItems: 'center', gap: 2, paddingVertical: SPACING.md},
+  library: {padding: SPACING.md},
   logo: {width: 84, height: 84, marginBottom: SPACING.md},
 });

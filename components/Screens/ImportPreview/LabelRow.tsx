@@ -14,11 +14,11 @@ import {useVaultQuery} from '../../../lib/Stores/useVaultQuery';
 import {Banner} from '../../Common/Banner';
 import {Button} from '../../Common/Button';
 import {Row} from '../../Common/Row';
-import {RowGroup} from '../../Common/RowGroup';
 import {SelectionMark} from '../../Common/SelectionMark';
 import {RowGroupSkeleton} from '../../Common/Skeleton';
 import {NameSheet} from '../../Modals/NameSheet';
-import {Sheet} from '../../Modals/Sheet';
+import {SheetLayout} from '../../Modals/SheetLayout';
+import {SheetPortal} from '../../Modals/SheetPortal';
 
 const LABEL_KINDS = {
   tag: {
@@ -60,28 +60,17 @@ export const LabelRow = ({
         value={name ?? 'None'}
         onPress={() => setOpenSheet('choice')}
       />
-      <Sheet
-        isVisible={openSheet === 'choice'}
-        onClose={closeSheet}
-        title={title}
-        subtitle="For every post of this import"
-        footer={
-          <Button
-            label={`New ${kind}`}
-            icon={faPlus}
-            variant="secondary"
-            onPress={() => setOpenSheet('name')}
-          />
-        }>
-        <LabelChoices
+      <SheetPortal isVisible={openSheet === 'choice'} onClose={closeSheet}>
+        <LabelChooser
           kind={kind}
           name={name}
           onChange={chosenName => {
             onChange(chosenName);
             closeSheet();
           }}
+          onNewPress={() => setOpenSheet('name')}
         />
-      </Sheet>
+      </SheetPortal>
       <NameSheet
         isVisible={openSheet === 'name'}
         onClose={closeSheet}
@@ -95,36 +84,59 @@ export const LabelRow = ({
   );
 };
 
-const LabelChoices = ({kind, name, onChange}: LabelRowProps): ReactElement => {
+interface LabelChooserProps extends LabelRowProps {
+  onNewPress(): void;
+}
+
+const LabelChooser = ({
+  kind,
+  name,
+  onChange,
+  onNewPress,
+}: LabelChooserProps): ReactElement => {
+  const {title, listLabels} = LABEL_KINDS[kind];
   const {
     data: labels,
     hasFailed,
     reload,
-  } = useVaultQuery<{name: string}[]>(LABEL_KINDS[kind].listLabels);
-  if (!labels) {
-    return hasFailed ? (
-      <Banner
-        tint="danger"
-        message={`Couldn't load your ${kind}s.`}
-        action={{label: 'Try again', onPress: reload}}
-      />
-    ) : (
-      <RowGroupSkeleton rowCount={2} />
-    );
-  }
-  const choices = new Set([null, name, ...labels.map(label => label.name)]);
+  } = useVaultQuery<{name: string}[]>(listLabels);
+  const renderChoice = (choice: string | null): ReactElement => (
+    <Row
+      role="radio"
+      aria-checked={choice === name}
+      title={choice ?? `No ${kind}`}
+      trailing={<SelectionMark isSelected={choice === name} />}
+      onPress={() => onChange(choice)}
+    />
+  );
   return (
-    <RowGroup>
-      {Array.from(choices, choice => (
-        <Row
-          key={choice ?? ''}
-          role="radio"
-          aria-checked={choice === name}
-          title={choice ?? `No ${kind}`}
-          trailing={<SelectionMark isSelected={choice === name} />}
-          onPress={() => onChange(choice)}
+    <SheetLayout
+      title={title}
+      subtitle="For every post of this import"
+      rows={
+        labels && {
+          items: [...new Set([null, name, ...labels.map(label => label.name)])],
+          getKey: choice => JSON.stringify(choice),
+          renderRow: renderChoice,
+        }
+      }
+      footer={
+        <Button
+          label={`New ${kind}`}
+          icon={faPlus}
+          variant="secondary"
+          onPress={onNewPress}
         />
-      ))}
-    </RowGroup>
+      }>
+      {hasFailed ? (
+        <Banner
+          tint="danger"
+          message={`Couldn't load your ${kind}s.`}
+          action={{label: 'Try again', onPress: reload}}
+        />
+      ) : (
+        <RowGroupSkeleton rowCount={2} />
+      )}
+    </SheetLayout>
   );
 };

@@ -2,15 +2,15 @@ import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import {faTag} from '@fortawesome/free-solid-svg-icons/faTag';
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {formatCount} from '../../../lib/Helpers/formatting';
-import {createThemedStyles} from '../../../lib/Stores/useTheme';
 import {useVaultFilters} from '../../../lib/Stores/useVaultFilters';
-import {RADII, SPACING} from '../../../styles/metrics';
+import {SPACING} from '../../../styles/metrics';
 import type {TagSummary} from '../../../types/organizing';
 import {IconButton} from '../../Common/IconButton';
 import {Row} from '../../Common/Row';
+import {RowGroupCell} from '../../Common/RowGroupCell';
 
 interface TagRowsProps {
   tags: readonly TagSummary[];
@@ -19,7 +19,6 @@ interface TagRowsProps {
 
 /** Looks like a `RowGroup`, but mounts the visible rows only. */
 export const TagRows = ({tags, onMenuPress}: TagRowsProps): ReactElement => {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {filterByTag} = useVaultFilters();
   return (
@@ -33,13 +32,11 @@ export const TagRows = ({tags, onMenuPress}: TagRowsProps): ReactElement => {
         {paddingBottom: SPACING.page + insets.bottom},
       ]}
       renderItem={({item: tag, index}) => (
-        <View
+        <RowGroupCell
           testID="tag-row"
-          style={[
-            styles.row,
-            index === 0 && styles.first,
-            index === tags.length - 1 && styles.last,
-          ]}>
+          index={index}
+          rowCount={tags.length}
+          style={styles.row}>
           <View style={styles.summary}>
             <Row
               icon={faTag}
@@ -56,28 +53,14 @@ export const TagRows = ({tags, onMenuPress}: TagRowsProps): ReactElement => {
             tone="muted"
             onPress={() => onMenuPress(tag.id)}
           />
-        </View>
+        </RowGroupCell>
       )}
     />
   );
 };
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   content: {paddingTop: SPACING.md, paddingHorizontal: SPACING.page},
-  row: {
-    flexDirection: 'row',
-    overflow: 'hidden',
-    paddingRight: SPACING.xs,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  first: {borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card},
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADII.card,
-    borderBottomRightRadius: RADII.card,
-  },
+  row: {flexDirection: 'row', paddingRight: SPACING.xs},
   summary: {flex: 1},
-}));
+});

@@ -6,7 +6,7 @@ import type {CollectionSummary} from '../../../types/organizing';
 import {Row} from '../../Common/Row';
 import {RowGroup} from '../../Common/RowGroup';
 import {SelectionMark} from '../../Common/SelectionMark';
-import {ActionSheet} from '../../Modals/ActionSheet';
+import {Sheet} from '../../Modals/Sheet';
 
 const VAULT_SCOPE = {id: null, title: 'Whole vault', icon: faBoxArchive};
 
@@ -49,17 +49,26 @@ export const ScopeRow = ({
           onPress={hasChoice ? () => setIsChoosing(true) : undefined}
         />
       </RowGroup>
-      <ActionSheet
+      <Sheet
         isVisible={isChoosing}
         onClose={() => setIsChoosing(false)}
         title="What to export"
-        actions={scopes.map(({id, ...rowProps}) => ({
-          ...rowProps,
-          role: 'radio',
-          'aria-checked': id === collectionId,
-          trailing: <SelectionMark isSelected={id === collectionId} />,
-          onPress: () => onChange(id),
-        }))}
+        rows={{
+          items: scopes,
+          getKey: ({id}) => id ?? 'vault',
+          renderRow: ({id, ...rowProps}) => (
+            <Row
+              {...rowProps}
+              role="radio"
+              aria-checked={id === collectionId}
+              trailing={<SelectionMark isSelected={id === collectionId} />}
+              onPress={() => {
+                setIsChoosing(false);
+                onChange(id);
+              }}
+            />
+          ),
+        }}
       />
     </>
   );
