@@ -11,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../lib/Stores/useTheme';
 import {SPACING} from '../../styles/metrics';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+import {useBottomBarReport} from './toastClearance';
 import {useKeyboardLayout} from './useKeyboardLayout';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -43,6 +44,7 @@ export const Screen = ({
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
   const isBottomBarPinned = keyboardLayout.canPinFooter || !isScrollable;
   const hasBottomBar = isBottomBarPinned && Boolean(footer || actionBar);
+  useBottomBarReport(isTab || hasBottomBar);
   return (
     // Android does not resize an edge-to-edge window for the keyboard, so both platforms need the padding.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

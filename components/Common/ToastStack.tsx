@@ -4,9 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useToastStore} from '../../lib/Stores/toastStore';
 import {SPACING} from '../../styles/metrics';
 import {Toast} from './Toast';
-
-/** Clears the tab bar, an action bar and a footer with one button. */
-const BOTTOM_BAR_CLEARANCE = 80;
+import {useToastClearance} from './toastClearance';
 
 interface ToastStackProps {
   /** Moves the toasts off the buttons of an open sheet. */
@@ -16,6 +14,7 @@ interface ToastStackProps {
 export const ToastStack = ({isAtTop}: ToastStackProps): ReactElement => {
   const toasts = useToastStore(state => state.toasts);
   const insets = useSafeAreaInsets();
+  const clearance = useToastClearance();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
       <View
@@ -24,7 +23,7 @@ export const ToastStack = ({isAtTop}: ToastStackProps): ReactElement => {
           isAtTop && styles.atTop,
           {
             paddingTop: insets.top + SPACING.sm,
-            paddingBottom: insets.bottom + BOTTOM_BAR_CLEARANCE,
+            paddingBottom: insets.bottom + clearance,
             paddingLeft: insets.left + SPACING.page,
             paddingRight: insets.right + SPACING.page,
           },

@@ -17,6 +17,7 @@ import {useVaultQuery} from '../../../lib/Stores/useVaultQuery';
 import {ANIMATION_DURATION_MS} from '../../../styles/metrics';
 import type {RootStackParamList} from '../../../types/navigation';
 import {MediaNotice} from '../../Common/Media/MediaNotice';
+import {useBottomBarReport} from '../../Common/toastClearance';
 import type {Pager} from './useViewerGestures';
 import {ViewerPage} from './ViewerPage';
 import {ViewerToolbar} from './ViewerToolbar';
@@ -35,6 +36,7 @@ export const MediaViewerScreen = ({
 }: MediaViewerScreenProps): ReactElement => {
   const styles = useStyles();
   const isFocused = useIsFocused();
+  useBottomBarReport(true);
   const [size, setSize] = useState<Size>(useWindowDimensions());
   const [areControlsVisible, setAreControlsVisible] = useState(true);
   const [current, setCurrent] = useState<MediaPosition>({
