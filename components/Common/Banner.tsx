@@ -66,7 +66,9 @@ export const Banner = ({
       <View style={styles.content}>
         <View style={[styles.texts, {flexBasis: minTextWidth}]}>
           {!!title && (
-            <AppText weight="semibold" tone={tone}>
+            <AppText
+              weight="semibold"
+              tone={tone === 'muted' ? 'default' : tone}>
               {title}
             </AppText>
           )}
@@ -110,7 +112,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     paddingHorizontal: 14,
-    paddingVertical: SPACING.sm,
+    paddingVertical: 6,
     borderRadius: RADII.card,
   },
   dismissible: {paddingRight: 0},
@@ -122,17 +124,16 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
+    rowGap: 2,
   },
   texts: {
     flexGrow: 1,
     flexShrink: 1,
-
     minHeight: 44,
     justifyContent: 'center',
-    paddingVertical: 2,
+    paddingVertical: SPACING.xs,
   },
-
-  actionTarget: {maxWidth: '100%'},
+  actionTarget: {maxWidth: '100%', marginVertical: 2},
   action: {
     minHeight: 36,
     justifyContent: 'center',

@@ -33,7 +33,7 @@ export const CountTiles = ({tiles}: CountTilesProps): ReactElement => {
             style={styles.count}>
             {formatNumber(count)}
           </AppText>
-          <AppText variant="secondary" tone="muted" isCentered>
+          <AppText variant="caption" tone="muted" isCentered>
             {label}
           </AppText>
         </Card>

@@ -1,19 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../styles/metrics';
-import type {Tint} from '../../styles/tones';
-import {AppText} from './AppText';
 import {Button} from './Button';
 import type {IconDefinition} from './Icon';
-import {IconTile} from './IconTile';
+import {StatusHeading, type StatusHeadingProps} from './StatusHeading';
 
-interface EmptyStateProps {
-  icon?: IconDefinition;
-  tint?: Tint;
-  /** Replaces `icon`. */
-  illustration?: ReactNode;
-  title: string;
-  message?: string;
+interface EmptyStateProps extends StatusHeadingProps {
   action?: {
     label: string;
     onPress(): void;
@@ -25,26 +17,12 @@ interface EmptyStateProps {
 }
 
 export const EmptyState = ({
-  icon,
-  tint,
-  illustration,
-  title,
-  message,
   action,
   children,
+  ...headingProps
 }: EmptyStateProps): ReactElement => (
   <View style={styles.container}>
-    <View style={styles.picture}>
-      {icon ? <IconTile icon={icon} tint={tint} size={72} /> : illustration}
-    </View>
-    <AppText role="heading" variant="sheetTitle" isCentered>
-      {title}
-    </AppText>
-    {!!message && (
-      <AppText tone="muted" isCentered style={styles.message}>
-        {message}
-      </AppText>
-    )}
+    <StatusHeading {...headingProps} />
     <View style={styles.actions}>
       {action && <Button {...action} />}
       {children}
@@ -55,18 +33,14 @@ export const EmptyState = ({
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xl,
+    gap: SPACING.xs,
+    padding: SPACING.sm,
   },
-  picture: {marginBottom: SPACING.md},
-  message: {maxWidth: 320},
   actions: {
+    alignSelf: 'center',
     minWidth: 200,
     maxWidth: '100%',
     gap: SPACING.xs,
-    marginTop: SPACING.md,
   },
 });

@@ -7,15 +7,22 @@ import {Icon} from './Icon';
 
 interface SelectionMarkProps {
   isSelected: boolean;
+  isOverMedia?: boolean;
 }
 
 /** The picture of a checkbox. The control around it carries the role and the state. */
 export const SelectionMark = ({
   isSelected,
+  isOverMedia,
 }: SelectionMarkProps): ReactElement => {
   const styles = useStyles();
   return (
-    <View style={[styles.mark, isSelected && styles.selected]}>
+    <View
+      style={[
+        styles.mark,
+        isOverMedia && styles.overMedia,
+        isSelected && styles.selected,
+      ]}>
       {isSelected && <Icon icon={faCheck} size={13} tone="onAccent" />}
     </View>
   );
@@ -32,5 +39,6 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.textMuted,
     backgroundColor: colors.surface,
   },
+  overMedia: {borderColor: colors.onScrim, backgroundColor: colors.shadow},
   selected: {borderColor: colors.accent, backgroundColor: colors.accent},
 }));

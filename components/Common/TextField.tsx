@@ -73,7 +73,9 @@ export const TextField = ({
         <View style={styles.row}>
           {!!error && (
             <View role="alert" style={styles.error}>
-              <Icon icon={faCircleExclamation} size={14} tone="danger" />
+              <View style={styles.errorIcon}>
+                <Icon icon={faCircleExclamation} size={14} tone="danger" />
+              </View>
               <AppText
                 variant="secondary"
                 tone="danger"
@@ -141,7 +143,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   focused: {borderColor: colors.accent},
   invalid: {borderColor: colors.danger},
-  error: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6},
+  error: {flex: 1, flexDirection: 'row', gap: 6},
+  errorIcon: {marginTop: 2},
   errorText: {flex: 1},
   counter: {marginLeft: 'auto'},
 }));

@@ -38,13 +38,13 @@ const DESTINATIONS = [
     destination: 'files',
     title: 'Save to Files',
     icon: faFolderOpen,
-    gifHint: 'GIFs become animated GIF files',
+    gifHint: 'GIFs become .gif files',
   },
   {
     destination: 'share',
     title: 'Send to another app',
     icon: faShareNodes,
-    gifHint: 'GIFs become animated GIF files',
+    gifHint: 'GIFs become .gif files',
   },
 ] as const;
 

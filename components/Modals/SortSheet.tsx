@@ -1,4 +1,3 @@
-import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {faBookmark} from '@fortawesome/free-solid-svg-icons/faBookmark';
 import {faCalendarDay} from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import {faStar} from '@fortawesome/free-solid-svg-icons/faStar';
@@ -6,10 +5,11 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {SORT_FIELD_LABELS} from '../../lib/Helpers/postFilters';
 import type {PostSort, SortField} from '../../types/postQuery';
-import {Icon, type IconDefinition} from '../Common/Icon';
+import type {IconDefinition} from '../Common/Icon';
 import {Row} from '../Common/Row';
 import {RowGroup} from '../Common/RowGroup';
 import {SegmentedControl} from '../Common/SegmentedControl';
+import {SelectionMark} from '../Common/SelectionMark';
 import {Sheet} from './Sheet';
 
 const SORT_OPTIONS: readonly {field: SortField; icon: IconDefinition}[] = [
@@ -45,10 +45,7 @@ export const SortSheet = ({
               aria-checked={field === sort.field}
               icon={icon}
               title={SORT_FIELD_LABELS[field]}
-              trailing={
-                field === sort.field && <Icon icon={faCheck} tone="accent" />
-              }
-              hasChevron={false}
+              trailing={<SelectionMark isSelected={field === sort.field} />}
               onPress={() => onChange({...sort, field})}
             />
           ))}

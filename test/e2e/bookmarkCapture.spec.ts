@@ -54,8 +54,8 @@ test('leaving with collected bookmarks asks first', async ({page}) => {
   await getButton(page, 'Back').click();
 
   await getButton(
-    page.getByRole('dialog', {name: 'Leave without 6 posts?'}),
-    'Leave',
+    page.getByRole('dialog', {name: 'Discard 6 collected posts?'}),
+    'Discard',
   ).click();
 
   await expect(page.getByRole('heading', {name: 'Connect X'})).toBeVisible();

@@ -24,7 +24,7 @@ test('a video plays offline after export, wipe and import', async ({
 
   await pickExportToImport(app);
   await getButton(page.getByRole('dialog'), 'Import').click();
-  await getButton(page, 'Open Vault').click();
+  await getButton(page, 'Go to Vault').click();
   await getCards(page, valleyVideo.post.authorName).click();
   await getButton(page, 'Play video').click();
 

@@ -101,6 +101,8 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACING.sm,
+    // Clears the ALT badge of a small tile.
+    paddingTop: SPACING.xl,
     pointerEvents: 'box-none',
   },
   notice: {

@@ -54,7 +54,7 @@ export const PostByline = ({
 const styles = StyleSheet.create({
   byline: {flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 22},
   texts: {flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: 4},
-  name: {flexShrink: 0, maxWidth: '62%', fontSize: 14},
+  name: {flexShrink: 0, maxWidth: '68%', fontSize: 14},
   nameBesideDate: {maxWidth: '48%'},
   handle: {flexShrink: 1},
   date: {flexShrink: 0},

@@ -38,7 +38,11 @@ export const PostLinkSummary = ({
         <SelectionMark isSelected={isSelected} />
       )}
       <View style={styles.texts}>
-        <AppText weight="semibold" numberOfLines={1} style={styles.url}>
+        <AppText
+          weight="semibold"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.url}>
           <HighlightedText {...texts.heading} />
         </AppText>
         {cause && (

@@ -59,7 +59,7 @@ export const MediaTile = ({post}: MediaTileProps): ReactElement => {
         )}
         {isSelected !== undefined && (
           <View style={[styles.selection, isSelected && styles.selected]}>
-            <SelectionMark isSelected={isSelected} />
+            <SelectionMark isSelected={isSelected} isOverMedia />
           </View>
         )}
       </MediaThumbnail>

@@ -38,14 +38,14 @@ export const MoreActionsSheet = ({
   const actions: SheetAction[] = [
     {
       title: 'Archive media',
-      subtitle: 'Download the videos, GIFs and images',
+      subtitle: 'Keep it on this phone',
       icon: faBoxArchive,
       onPress: () =>
         run(() => archivePosts(vault, postIds), `Archiving ${countText}`),
     },
     {
       title: 'Retry',
-      subtitle: 'Load what failed or is missing again',
+      subtitle: 'Load what failed or is missing',
       icon: faRotateRight,
       onPress: () =>
         run(() => retryPosts(vault, postIds), `Retrying ${countText}`),
@@ -60,6 +60,7 @@ export const MoreActionsSheet = ({
       title: 'Remove media',
       subtitle: 'Free space and keep the posts',
       icon: faBroom,
+      isDanger: true,
       onPress: () => openSheet('removeMedia', postIds),
     },
   ];

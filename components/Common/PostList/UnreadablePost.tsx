@@ -42,7 +42,7 @@ export const UnreadablePost = ({
         <Button
           label="Delete"
           accessibilityLabel="Delete the post that can't be shown"
-          variant="secondary"
+          variant="quietDanger"
           isCompact
           onPress={() => openSheet('delete', [id])}
           style={styles.button}

@@ -39,7 +39,7 @@ export const RestoreChoice = ({
   <SheetLayout
     title={title}
     subtitle="Your media files and newer posts are always kept."
-    headerAction={{label: 'Delete', onPress: onDelete}}
+    headerAction={{label: 'Delete', variant: 'quietDanger', onPress: onDelete}}
     footer={
       preview.status === 'failed' ? (
         <Button label="Try again" variant="secondary" onPress={onRetry} />

@@ -81,7 +81,7 @@ export const SnapshotSheets = ({
           ) : (
             <Button label="OK" onPress={onClose} />
           )}
-          <Button label="Delete" variant="quiet" onPress={askToDelete} />
+          <Button label="Delete" variant="quietDanger" onPress={askToDelete} />
         </>
       }>
       <AppText tone="muted">{explanation}</AppText>

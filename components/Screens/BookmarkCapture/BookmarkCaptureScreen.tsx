@@ -80,8 +80,9 @@ export const BookmarkCaptureScreen = (): ReactElement => {
       )}
       {postCount > 0 && (
         <LeaveConfirmation
-          title={`Leave without ${formatCount(postCount, 'post')}?`}
-          message="What you collected hasn't been imported yet."
+          title={`Discard ${formatCount(postCount, 'collected post')}?`}
+          message="Nothing has been imported yet."
+          confirmLabel="Discard"
         />
       )}
     </Screen>

@@ -53,7 +53,7 @@ export const CollectionPostsScreen = ({
         emptyState={
           <EmptyState
             icon={faFolderOpen}
-            title="Nothing in this collection yet"
+            title="This collection is empty"
             message="In the Vault, touch and hold a post, select as many as you like, then tap Collect."
             action={{
               label: 'Go to Vault',

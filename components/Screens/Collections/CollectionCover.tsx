@@ -6,7 +6,7 @@ import type {CollectionSummary} from '../../../types/organizing';
 import {IconTile} from '../../Common/IconTile';
 import {MediaThumbnail} from '../../Common/MediaThumbnail';
 
-const COVER_SIZE = 64;
+export const COVER_SIZE = 64;
 
 type CollectionCoverProps = Pick<CollectionSummary, 'covers'>;
 

@@ -106,5 +106,5 @@ export const CollectionList = ({
 };
 
 const styles = StyleSheet.create({
-  content: {paddingTop: SPACING.md, paddingHorizontal: SPACING.page},
+  content: {paddingTop: SPACING.page, paddingHorizontal: SPACING.page},
 });

@@ -13,9 +13,9 @@ import {EmptyState} from '../../Common/EmptyState';
 import {ErrorState} from '../../Common/ErrorState';
 import {IconButton} from '../../Common/IconButton';
 import {Screen} from '../../Common/Screen';
-import {RowGroupSkeleton} from '../../Common/Skeleton';
 import {NameSheet} from '../../Modals/NameSheet';
 import {CollectionList} from './CollectionList';
+import {CollectionListSkeleton} from './CollectionListSkeleton';
 
 export const CollectionsScreen = (): ReactElement => {
   const vault = useVault();
@@ -41,7 +41,7 @@ export const CollectionsScreen = (): ReactElement => {
       );
     }
     if (!collections) {
-      return <RowGroupSkeleton />;
+      return <CollectionListSkeleton />;
     }
     return collections.length > 0 ? (
       <CollectionList storedCollections={collections} />

@@ -8,7 +8,6 @@ import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {faUserLock} from '@fortawesome/free-solid-svg-icons/faUserLock';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {formatCount} from '../../../lib/Helpers/formatting';
 import {retryPosts} from '../../../lib/Services/Posts/archivePosts';
 import {
@@ -23,15 +22,13 @@ import {
   X_CONNECTION_LABELS,
 } from '../../../lib/Stores/useXConnection';
 import {useVault} from '../../../lib/Stores/vaultContext';
-import {SPACING} from '../../../styles/metrics';
-import {AppText} from '../../Common/AppText';
 import {Banner} from '../../Common/Banner';
 import {Button} from '../../Common/Button';
-import {IconTile} from '../../Common/IconTile';
 import {Row} from '../../Common/Row';
 import {RowGroup} from '../../Common/RowGroup';
 import {Screen} from '../../Common/Screen';
 import {SectionTitle} from '../../Common/SectionTitle';
+import {StatusHeading} from '../../Common/StatusHeading';
 import {ConfirmSheet} from '../../Modals/ConfirmSheet';
 import {SignInPage} from './SignInPage';
 
@@ -68,7 +65,6 @@ export const ConnectXScreen = (): ReactElement => {
   if (isSigningIn) {
     return <SignInPage onClose={closeSignIn} />;
   }
-  const {icon, tint, message} = CONNECTION_DETAILS[connection];
   return (
     <Screen
       title="Connect X"
@@ -77,15 +73,10 @@ export const ConnectXScreen = (): ReactElement => {
           <Button label="Sign in to X" onPress={() => setIsSigningIn(true)} />
         )
       }>
-      <View style={styles.summary}>
-        <IconTile icon={icon} tint={tint} size={64} />
-        <AppText role="heading" variant="sheetTitle" isCentered>
-          {X_CONNECTION_LABELS[connection]}
-        </AppText>
-        <AppText tone="muted" isCentered>
-          {message}
-        </AppText>
-      </View>
+      <StatusHeading
+        {...CONNECTION_DETAILS[connection]}
+        title={X_CONNECTION_LABELS[connection]}
+      />
       {isConnected && <ConnectedActions />}
       <SectionTitle>
         {isConnected ? 'Your privacy' : 'Before you sign in'}
@@ -165,12 +156,3 @@ const ConnectedActions = (): ReactElement => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  summary: {
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.lg,
-    paddingHorizontal: SPACING.sm,
-  },
-});

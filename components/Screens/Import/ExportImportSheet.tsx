@@ -81,7 +81,7 @@ export const ExportImportSheet = ({
         onClose={onClose}
         title="Import finished"
         subtitle={selectedExport.name}
-        footer={<Button label="Open Vault" onPress={openVault} />}>
+        footer={<Button label="Go to Vault" onPress={openVault} />}>
         <CountTiles
           tiles={[
             {label: 'Posts added', count: addedCount, tone: 'success'},

@@ -22,6 +22,7 @@ import {ImportBanner} from '../../Common/ImportBanner';
 import {ProgressPanel} from '../../Common/ProgressPanel';
 import {Screen} from '../../Common/Screen';
 import {SegmentedControl} from '../../Common/SegmentedControl';
+import {StatusHeading} from '../../Common/StatusHeading';
 import {LeaveConfirmation} from '../../Modals/LeaveConfirmation';
 import {FileSources} from './FileSources';
 import {PastedTextCard} from './PastedTextCard';
@@ -69,12 +70,17 @@ export const ImportScreen = ({
   if (state.status === 'running') {
     return (
       <Screen title="Import">
+        <StatusHeading
+          icon={faFileLines}
+          title="Looking for posts"
+          message="Nothing is saved until you confirm."
+        />
         <ProgressPanel
           title="Reading your files"
           fraction={null}
           detail={
             state.progress === null
-              ? 'Nothing is saved until you confirm'
+              ? undefined
               : `${formatCount(state.progress, 'post')} found`
           }
           onCancel={reading.cancel}

@@ -1,3 +1,4 @@
+import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
 import {usePreventRemove} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
@@ -20,6 +21,7 @@ import {ErrorState} from '../../Common/ErrorState';
 import {ProgressPanel} from '../../Common/ProgressPanel';
 import {Screen} from '../../Common/Screen';
 import {RowGroupSkeleton} from '../../Common/Skeleton';
+import {StatusHeading} from '../../Common/StatusHeading';
 import {ImportOptionsForm} from './ImportOptionsForm';
 import {ImportSummary, SamplePosts} from './ImportSummary';
 
@@ -81,6 +83,11 @@ export const ImportPreviewScreen = ({
   if (state.status === 'running' || state.status === 'succeeded') {
     return (
       <Screen title={TITLE}>
+        <StatusHeading
+          icon={faFileImport}
+          title="Starting your import"
+          message="Keep Nuthatch open until the posts are in your vault."
+        />
         <ImportStepPanel
           step={
             state.status === 'running'
@@ -163,7 +170,7 @@ const ImportStepPanel = ({
     <ProgressPanel
       title="Backing up your vault"
       fraction={step?.fraction ?? null}
-      detail="A snapshot is made before every import"
+      detail="A snapshot is made before every import."
       onCancel={onCancel}
     />
   );

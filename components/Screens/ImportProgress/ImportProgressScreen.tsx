@@ -33,7 +33,11 @@ export const ImportProgressScreen = (): ReactElement => {
           <Button label="Done" onPress={finish.run} />
         ) : (
           progress && (
-            <Button label="Go to Vault" variant="quiet" onPress={openVault} />
+            <Button
+              label="Go to Vault"
+              variant="secondary"
+              onPress={openVault}
+            />
           )
         )
       }>

@@ -3,7 +3,6 @@ import {faPause} from '@fortawesome/free-solid-svg-icons/faPause';
 import {faPlay} from '@fortawesome/free-solid-svg-icons/faPlay';
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {formatTimeRemaining} from '../../../lib/Helpers/formatting';
 import {
   describeImportCounts,
@@ -14,13 +13,11 @@ import {setImportPaused} from '../../../lib/Services/Import/importProgress';
 import {acquireKeepAwake} from '../../../lib/Stores/keepAwake';
 import {useAction} from '../../../lib/Stores/useAction';
 import {useVault} from '../../../lib/Stores/vaultContext';
-import {SPACING} from '../../../styles/metrics';
 import {AppText} from '../../Common/AppText';
 import {Button} from '../../Common/Button';
-import {Card} from '../../Common/Card';
 import {CountTiles} from '../../Common/CountTiles';
-import {IconTile} from '../../Common/IconTile';
 import {ProgressPanel} from '../../Common/ProgressPanel';
+import {StatusHeading} from '../../Common/StatusHeading';
 import {useAnnouncement} from '../../Common/useAnnouncement';
 import {FailureNotice, RetryNotice, WaitNotice} from './ImportNotices';
 
@@ -47,7 +44,12 @@ export const ImportProgressView = ({
   return (
     <>
       {phase === 'finished' ? (
-        <FinishedCard progress={progress} />
+        <StatusHeading
+          icon={faCircleCheck}
+          tint="success"
+          title={getImportTitle(progress)}
+          message={`${describeImportCounts(progress)} in your vault`}
+        />
       ) : (
         <RunningCard progress={progress} />
       )}
@@ -105,23 +107,3 @@ const RunningCard = ({progress}: ImportProgressViewProps): ReactElement => {
     </ProgressPanel>
   );
 };
-
-const FinishedCard = ({progress}: ImportProgressViewProps): ReactElement => (
-  <Card style={styles.finished}>
-    <IconTile icon={faCircleCheck} tint="success" size={64} />
-    <AppText role="heading" variant="sheetTitle" isCentered>
-      {getImportTitle(progress)}
-    </AppText>
-    <AppText tone="muted" isCentered>
-      {`${describeImportCounts(progress)} in your vault`}
-    </AppText>
-  </Card>
-);
-
-const styles = StyleSheet.create({
-  finished: {
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.xl,
-  },
-});

@@ -22,7 +22,7 @@ export const PostLinkContent = ({post}: PostLinkContentProps): ReactElement => {
     return (
       <>
         <PostSkeleton />
-        <AppText variant="secondary" tone="muted">
+        <AppText variant="secondary" tone="muted" numberOfLines={1}>
           {`Loading ${formatUrl(post.url)}`}
         </AppText>
       </>

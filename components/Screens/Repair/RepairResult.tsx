@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {formatCount, formatNumber} from '../../../lib/Helpers/formatting';
 import type {RepairSummary} from '../../../types/snapshot';
 import {CountTiles} from '../../Common/CountTiles';
+import {StatusHeading} from '../../Common/StatusHeading';
 import {useAnnouncement} from '../../Common/useAnnouncement';
-import {RepairHeading} from './RepairHeading';
 
 interface RepairResultProps {
   summary: RepairSummary;
@@ -23,7 +23,7 @@ export const RepairResult = ({
 
   return (
     <>
-      <RepairHeading
+      <StatusHeading
         icon={faCircleCheck}
         tint="success"
         title={isHealthy ? 'Nothing to repair' : 'Repair finished'}

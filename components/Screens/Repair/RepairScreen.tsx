@@ -10,8 +10,8 @@ import {Banner} from '../../Common/Banner';
 import {Button} from '../../Common/Button';
 import {ProgressPanel} from '../../Common/ProgressPanel';
 import {Screen} from '../../Common/Screen';
+import {StatusHeading} from '../../Common/StatusHeading';
 import {useLeaveGuard} from '../../Common/useLeaveGuard';
-import {RepairHeading} from './RepairHeading';
 import {RepairResult} from './RepairResult';
 import {RepairSteps} from './RepairSteps';
 
@@ -69,7 +69,7 @@ export const RepairScreen = (): ReactElement => {
         <RepairResult summary={state.result} />
       ) : (
         <>
-          <RepairHeading
+          <StatusHeading
             icon={faWrench}
             title="Find what went missing"
             message="Run a repair after changing phones, or when a post or its media has disappeared."

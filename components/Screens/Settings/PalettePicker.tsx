@@ -1,6 +1,6 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {createThemedStyles} from '../../../lib/Stores/useTheme';
 import {useNativeViews} from '../../../lib/Stores/vaultContext';
 import {COMPACT_FONT_SCALE, RADII, SPACING} from '../../../styles/metrics';
@@ -9,6 +9,9 @@ import {PALETTE_IDS, type PaletteId} from '../../../types/settings';
 import {AppText} from '../../Common/AppText';
 import {Icon} from '../../Common/Icon';
 import {Touchable} from '../../Common/Touchable';
+
+/** In a narrower window, six swatches of the full size would touch. */
+const MIN_WINDOW_WIDTH_FOR_FULL_SIZE = 360;
 
 interface PalettePickerProps {
   value: PaletteId;
@@ -21,6 +24,8 @@ export const PalettePicker = ({
 }: PalettePickerProps): ReactElement => {
   const styles = useStyles();
   const {GradientView} = useNativeViews();
+  const swatchSize =
+    useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_FULL_SIZE ? 42 : 36;
   return (
     <View role="radiogroup" aria-label="Palette" style={styles.picker}>
       {PALETTE_IDS.map(paletteId => {
@@ -35,7 +40,11 @@ export const PalettePicker = ({
             onPress={() => onChange(paletteId)}
             style={styles.option}>
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
-              <View style={styles.swatch}>
+              <View
+                style={[
+                  styles.swatch,
+                  {width: swatchSize, height: swatchSize},
+                ]}>
                 <GradientView colors={gradient} style={styles.gradient}>
                   {isSelected && <Icon icon={faCheck} tone="onScrim" />}
                 </GradientView>
@@ -60,7 +69,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: SPACING.sm,
-    marginHorizontal: -SPACING.sm,
+    marginHorizontal: -SPACING.xs,
   },
   option: {flexGrow: 1, alignItems: 'center', gap: SPACING.xs},
   ring: {
@@ -70,11 +79,6 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.transparent,
   },
   selectedRing: {borderColor: colors.accent},
-  swatch: {
-    width: 42,
-    height: 42,
-    overflow: 'hidden',
-    borderRadius: RADII.round,
-  },
+  swatch: {overflow: 'hidden', borderRadius: RADII.round},
   gradient: {flex: 1, alignItems: 'center', justifyContent: 'center'},
 }));

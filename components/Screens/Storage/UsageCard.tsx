@@ -67,7 +67,7 @@ export const UsageCard = ({
             {formatBytes(total.bytes)}
           </AppText>
         ) : (
-          <Skeleton width={110} height={25} />
+          <Skeleton width={84} height={25} />
         )}
         {freeBytes !== undefined && (
           <AppText variant="secondary" tone="muted">

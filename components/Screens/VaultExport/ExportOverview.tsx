@@ -32,25 +32,21 @@ export const ExportOverview = ({
       <RowGroup>
         <Row
           icon={faPhotoFilm}
-          iconTint="neutral"
           title={`${formatCount(summary.fileCount, 'media file')} · ${formatBytes(summary.bytes)}`}
           subtitle="Videos, GIFs and images as ordinary files."
         />
         <Row
           icon={faGlobe}
-          iconTint="neutral"
           title="Pages for any browser"
           subtitle="Read and play your posts offline. They show your ratings, tags and notes."
         />
         <Row
           icon={faFileImport}
-          iconTint="neutral"
           title="A way back in"
           subtitle="Import the folder on any phone, with no network."
         />
         <Row
           icon={faRotate}
-          iconTint="neutral"
           title="Quick updates"
           subtitle="Choose the same folder again: only new media is copied, and posts you deleted leave the export."
         />

@@ -4,7 +4,7 @@ import {formatCount} from '../../../lib/Helpers/formatting';
 import type {VaultExportResult} from '../../../lib/Services/VaultExport/exportVault';
 import {Banner} from '../../Common/Banner';
 import {CountTiles} from '../../Common/CountTiles';
-import {EmptyState} from '../../Common/EmptyState';
+import {StatusHeading} from '../../Common/StatusHeading';
 import {useAnnouncement} from '../../Common/useAnnouncement';
 
 const TITLE = 'Export finished';
@@ -19,7 +19,7 @@ export const ExportResultView = ({
   useAnnouncement(TITLE);
   return (
     <>
-      <EmptyState
+      <StatusHeading
         icon={faCircleCheck}
         tint="success"
         title={TITLE}

@@ -24,6 +24,7 @@ import {EmptyState} from '../../Common/EmptyState';
 import {ErrorState} from '../../Common/ErrorState';
 import {ProgressPanel} from '../../Common/ProgressPanel';
 import {Screen} from '../../Common/Screen';
+import {StatusHeading} from '../../Common/StatusHeading';
 import {LeaveConfirmation} from '../../Modals/LeaveConfirmation';
 import {ExportOverview} from './ExportOverview';
 import {ExportResultView} from './ExportResultView';
@@ -76,12 +77,17 @@ export const VaultExportScreen = ({
     const {progress} = state;
     return (
       <Screen title={title}>
+        <StatusHeading
+          icon={faFileExport}
+          title="Exporting your posts"
+          message="Keep Nuthatch open until it finishes."
+        />
         <ProgressPanel
           title={
             (progress && STEP_TITLES[progress.step]) ?? 'Opening the folder'
           }
           fraction={progress?.fraction ?? null}
-          detail="Keep Nuthatch open. If you cancel, the next export to this folder continues where this one stopped."
+          detail="If you cancel, the next export to this folder continues where this one stopped."
           onCancel={cancel}
         />
         <LeaveConfirmation
@@ -131,12 +137,14 @@ export const VaultExportScreen = ({
       {state.status === 'failed' && (
         <Banner tint="danger" title="Not exported" message={state.message} />
       )}
-      <ScopeRow
-        collections={data?.collections ?? []}
-        collectionId={collectionId}
-        postCount={data?.summary.postCount}
-        onChange={setCollectionId}
-      />
+      {(!isEmpty || data.collections.length > 0) && (
+        <ScopeRow
+          collections={data?.collections ?? []}
+          collectionId={collectionId}
+          postCount={data?.summary.postCount}
+          onChange={setCollectionId}
+        />
+      )}
       {isEmpty ? (
         <EmptyState
           icon={faFileExport}

@@ -33,7 +33,7 @@ scene('collections', async ({app, page, capture}) => {
   await capture('collection-posts');
   await getButton(page, 'Back').click();
   await page.getByRole('button', {name: /^Long walks/}).click();
-  await expect(page.getByText('Nothing in this collection yet')).toBeVisible();
+  await expect(page.getByText('This collection is empty')).toBeVisible();
   await capture('collection-posts-empty');
 });
 
@@ -56,6 +56,17 @@ scene('tags', async ({app, page, capture}) => {
 
   await getButton(page, 'Options for drone').click();
   await capture('tags-menu');
+  await getButton(page, 'Rename').click();
+  await page.getByRole('textbox', {name: 'Name'}).fill('drones');
+  await capture('tags-rename');
+  await page
+    .getByLabel('Close', {exact: true})
+    .last()
+    .click({position: {x: 9, y: 99}});
+  await capture('tags-rename-discard');
+  await page.getByRole('button', {name: /^Discard/}).click();
+
+  await getButton(page, 'Options for drone').click();
   await getButton(page, 'Merge into another tag').click();
   await capture('tags-merge');
   await page.getByRole('button', {name: /^travel/}).click();

@@ -68,7 +68,7 @@ scene('export import', async ({app, page, capture}) => {
   const [shard] = await app.listFiles(`${EXPORT_PATH}/media`);
   await app.removeFile(`${EXPORT_PATH}/media/${shard}`);
   await app.clearFaults();
-  await getButton(page, 'Open Vault').waitFor();
+  await getButton(page, 'Go to Vault').waitFor();
   await capture('export-import-finished');
 });
 
