@@ -1,3 +1,4 @@
+import {MigrationFailure} from '../../../lib/Services/Repair/startupErrors';
 import type {DatabaseConnection} from '../../../types/database';
 import type {ServiceDependencies} from '../../../types/dependencies';
 
@@ -24,6 +25,8 @@ export interface Fault {
   argumentPattern?: string;
   /** The message with which a failing call rejects. */
   message?: string;
+  /** Rejects with a `MigrationFailure`. Schema 1 has no upgrade that could fail by itself. */
+  isMigrationFailure?: boolean;
 }
 
 export interface FaultInjector {
@@ -56,8 +59,11 @@ export const createFaultInjector = (
       return callMethod();
     }
     if (fault.behavior === 'fail') {
+      const error = new Error(
+        fault.message ?? `Injected fault: method=${method}`,
+      );
       return Promise.reject(
-        new Error(fault.message ?? `Injected fault: method=${method}`),
+        fault.isMigrationFailure ? new MigrationFailure(error) : error,
       );
     }
     return new Promise<void>(resolve =>

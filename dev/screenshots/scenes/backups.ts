@@ -103,7 +103,12 @@ scene('restore', async ({app, page, capture}) => {
   await capture('restore-failed');
 
   await app.clearFaults();
-  await app.injectFault({method: 'fileSystem.writeText', behavior: 'hang'});
+  // The pattern exempts the daily snapshot, which the restore would wait for.
+  await app.injectFault({
+    method: 'fileSystem.writeText',
+    behavior: 'hang',
+    argumentPattern: 'beforeRestore',
+  });
   await getButton(page, 'Overwrite').click();
   await waitForText(page, '45%');
   await capture('restore-running');

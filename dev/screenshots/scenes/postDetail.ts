@@ -110,3 +110,10 @@ scene('post without files', async ({app, page, capture}) => {
   await expect(page.getByText(/^Loading x\.com/)).toBeVisible();
   await capture('post-fetching');
 });
+
+scene('post with four images offline', async ({app, capture}) => {
+  await app.loadPosts([SAMPLE_POSTS.fourPhotos], {shouldArchive: false});
+  await app.setNetworkType('none');
+  await openPost(app, SAMPLE_POSTS.fourPhotos);
+  await capture('post-four-images-offline');
+});

@@ -45,7 +45,9 @@ scene('repair', async ({app, page, capture}) => {
 });
 
 scene('startup', async ({app, page, capture}) => {
-  app.allowError(/Injected fault|Not enough space|newer version/);
+  app.allowError(
+    /Injected fault|Not enough space|newer version|update your vault/,
+  );
   await app.loadPosts([onePhoto, textOnly]);
   await app.openSettingsRow('Backups');
   await createSnapshot(page);
@@ -53,6 +55,16 @@ scene('startup', async ({app, page, capture}) => {
   await app.injectFault({method: 'databaseDriver.open', behavior: 'fail'});
   await app.relaunch();
   await capture('startup-failed');
+
+  await app.clearFaults();
+  await app.injectFault({
+    method: 'databaseDriver.open',
+    behavior: 'fail',
+    isMigrationFailure: true,
+  });
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText("The update didn't finish")).toBeVisible();
+  await capture('startup-migration-failed');
 
   await app.clearFaults();
   await app.injectFault({method: 'databaseDriver.open', behavior: 'hang'});
