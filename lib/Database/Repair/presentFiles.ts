@@ -16,6 +16,11 @@ export interface MediaFile {
   kind: MediaKind;
 }
 
+export interface MediaFileSize {
+  file: MediaFile;
+  bytes: number;
+}
+
 /** Temporary tables that list a directory for the length of one transaction. */
 export type FileTable = 'present_media' | 'present_thumbnails';
 
@@ -89,18 +94,18 @@ export const selectUnconnectedFiles = (
 /** Marks the files' rows `done`, creating those that are absent. Resolves with the number of rows. */
 export const connectMediaFiles = (
   transaction: SqlExecutor,
-  files: readonly (MediaFile & {bytes: number})[],
+  sizes: readonly MediaFileSize[],
 ): Promise<number> =>
   transaction.run(
     `INSERT INTO main.media_items (id, postId, sortIndex, kind, remoteUrl, status, localPath, bytes)
-     SELECT value ->> 'mediaId', value ->> 'postId',
-       (SELECT count(*) FROM main.media_items WHERE postId = value ->> 'postId'),
-       value ->> 'kind', '', 'done', value ->> 'name', value ->> 'bytes'
+     SELECT value ->> '$.file.mediaId', value ->> '$.file.postId',
+       (SELECT count(*) FROM main.media_items WHERE postId = value ->> '$.file.postId'),
+       value ->> '$.file.kind', '', 'done', value ->> '$.file.name', value ->> 'bytes'
      FROM json_each(?) WHERE TRUE
      ON CONFLICT (id) DO UPDATE SET
        status = 'done', errorCode = NULL, localPath = excluded.localPath, bytes = excluded.bytes
      WHERE postId = excluded.postId AND status <> 'done'`,
-    [JSON.stringify(files)],
+    [JSON.stringify(sizes)],
   );
 
 /** Cancels the downloads of the media that is `done`. */

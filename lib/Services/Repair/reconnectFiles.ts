@@ -14,6 +14,7 @@ import {
   setAvatarPaths,
   type FileTable,
   type MediaFile,
+  type MediaFileSize,
 } from '../../Database/Repair/presentFiles';
 import {splitIntoBatches} from '../../Helpers/batches';
 import {buildAvatarFileName} from '../../Helpers/fileNames';
@@ -49,10 +50,10 @@ const loadDirectoryListing = async (
 export const readMediaFileSizes = (
   {fileSystem, directories}: Vault,
   files: readonly MediaFile[],
-): Promise<(MediaFile & {bytes: number})[]> =>
+): Promise<MediaFileSize[]> =>
   Promise.all(
     files.map(async file => ({
-      ...file,
+      file,
       bytes:
         (await fileSystem.getFileSize(`${directories.media}/${file.name}`)) ??
         0,
@@ -73,10 +74,10 @@ const connectPresentMedia = async (
       files[files.length - 1],
       FILE_BATCH_SIZE,
     );
-    const sizedFiles = await readMediaFileSizes(vault, files);
+    const sizes = await readMediaFileSizes(vault, files);
     reconnectedCount += await connectMediaFiles(
       transaction,
-      sizedFiles.filter(file => file.bytes > 0),
+      sizes.filter(({bytes}) => bytes > 0),
     );
   } while (files.length === FILE_BATCH_SIZE);
   return reconnectedCount;

@@ -49,13 +49,13 @@ const scanMediaFiles = async (
   const names = await vault.fileSystem.listNames(vault.directories.media);
   const batches = splitIntoBatches(names, FILE_BATCH_SIZE);
   for (const [batchIndex, batch] of batches.entries()) {
-    const files = await readMediaFileSizes(vault, parseMediaFileNames(batch));
-    files
-      .filter(file => file.bytes === 0)
-      .forEach(file => emptyFileNames.add(file.name));
+    const sizes = await readMediaFileSizes(vault, parseMediaFileNames(batch));
+    sizes
+      .filter(({bytes}) => bytes === 0)
+      .forEach(({file}) => emptyFileNames.add(file.name));
     await insertCandidates(
       vault.database,
-      files.filter(file => file.bytes > 0).map(file => file.postId),
+      sizes.filter(({bytes}) => bytes > 0).map(({file}) => file.postId),
       'mediaFile',
     );
     onProgress?.((batchIndex + 1) / batches.length);
@@ -206,6 +206,6 @@ export const repairVault = (
     }
   }).catch(
     rethrowAsUserError(
-      "Couldn't finish the repair. Nothing was lost. Free some space and try again.",
+      "Couldn't finish the repair. Nothing was lost. Free some space if this phone is full, then try again.",
     ),
   );
