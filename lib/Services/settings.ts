@@ -51,7 +51,7 @@ export const updateSettings = async (
   } catch (error) {
     vault.settings.setState(previousSettings);
     throw new UserError(
-      "Couldn't save this setting. Free some space and try again.",
+      "Couldn't save this setting. Free some space if this phone is full, then try again.",
       {cause: error},
     );
   }

@@ -2,13 +2,14 @@ import type {SnapshotKind, SnapshotManifest} from '../../../types/snapshot';
 import {isVaultEmpty} from '../../Database/Backups/snapshotParts';
 import type {Vault} from '../Vault/vault';
 import {getSnapshotChanges, runBackupOperation} from './backupContext';
+import {requestDailySnapshot} from './dailySnapshots';
 import {writeLocalSnapshot} from './localSnapshots';
 import type {ProgressOptions} from './progress';
 import {pruneLocalSnapshots} from './retention';
 import {rethrowAsUserError} from './snapshotErrors';
 
 const FAILURE_MESSAGE =
-  "Couldn't make a snapshot of your vault. Free some space and try again.";
+  "Couldn't make a snapshot of your vault. Free some space if this phone is full, then try again.";
 
 export const createSnapshot = (
   vault: Vault,
@@ -49,6 +50,7 @@ export const runWithImportSnapshot = <Result>(
   runBackupOperation(vault, async () => {
     await writeSafetySnapshot(vault, 'beforeImport', options);
     const result = await importPosts();
+    await requestDailySnapshot(vault);
     await pruneLocalSnapshots(vault);
     return result;
   });

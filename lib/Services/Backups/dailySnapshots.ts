@@ -1,10 +1,11 @@
 import type {SnapshotManifest} from '../../../types/snapshot';
 import {isVaultEmpty} from '../../Database/Backups/snapshotParts';
+import {createEmitter} from '../../Helpers/emitter';
 import {getLocalDay} from '../../Helpers/localDays';
 import {getUserMessage} from '../../Helpers/userError';
 import {dismissNotice, showNotice} from '../notices';
 import {requestPostFileBackfill} from '../Repair/postFileBackfill';
-import {getCurrentTimestamp, type Vault} from '../Vault/vault';
+import {getCurrentTimestamp, memoizePerVault, type Vault} from '../Vault/vault';
 import {startWorker, type BackgroundTask} from '../Vault/worker';
 import {runBackupOperation} from './backupContext';
 import {
@@ -21,6 +22,17 @@ export const DAILY_SNAPSHOT_DELAY_MS = 30_000;
 const CHECK_INTERVAL_MS = 60 * 60_000;
 const LAST_DAY_KEY = 'lastDailySnapshotDay';
 const FAILURE_NOTICE_ID = 'daily-snapshot-failure';
+
+const getRequests = memoizePerVault(() => createEmitter<void>());
+
+/**
+ * Makes today's snapshot due again, so that a rebuild does not return to the state before a restore
+ * or an import. It never rejects, because that change is already committed.
+ */
+export const requestDailySnapshot = async (vault: Vault): Promise<void> => {
+  await vault.settingsStorage.removeItem(LAST_DAY_KEY).catch(vault.logError);
+  getRequests(vault).emit();
+};
 
 const joinChecksums = (manifest: SnapshotManifest): string =>
   listParts(manifest)
@@ -63,18 +75,24 @@ const showFailureNotice = (vault: Vault, error: unknown): void => {
   });
 };
 
-/** Takes at most one snapshot a day, and keeps it only when it differs from the previous one. */
+/** Takes a snapshot once a day and on request, and keeps it only when it differs from the previous one. */
 export const startDailySnapshots = (vault: Vault): BackgroundTask => {
   let shouldWait = true;
   return startWorker(vault, {
-    subscribe: wake => [
-      vault.appLifecycle.subscribe(isInForeground => {
-        if (isInForeground) {
-          shouldWait = true;
-          wake();
-        }
-      }),
-    ],
+    subscribe: wake => {
+      const restartDelay = (): void => {
+        shouldWait = true;
+        wake();
+      };
+      return [
+        getRequests(vault).subscribe(restartDelay),
+        vault.appLifecycle.subscribe(isInForeground => {
+          if (isInForeground) {
+            restartDelay();
+          }
+        }),
+      ];
+    },
     runStep: async () => {
       if (shouldWait) {
         shouldWait = false;

@@ -19,6 +19,7 @@ import type {Vault} from '../Vault/vault';
 import {applyRestorePlan, runWithRestorePlan} from './applySnapshot';
 import {runBackupOperation} from './backupContext';
 import {writeSafetySnapshot} from './createSnapshot';
+import {requestDailySnapshot} from './dailySnapshots';
 import {runWithAttachedSnapshot} from './loadSnapshot';
 import {removeDownloadedSnapshots, runWithSnapshot} from './locateSnapshot';
 import {getSnapshotBytes} from './manifest';
@@ -27,7 +28,7 @@ import {pruneLocalSnapshots} from './retention';
 import {requireFreeSpace, rethrowAsUserError} from './snapshotErrors';
 
 const FAILURE_MESSAGE =
-  "Couldn't restore this snapshot, so your vault is unchanged. Free some space and try again.";
+  "Couldn't restore this snapshot, so your vault is unchanged. Free some space if this phone is full, then try again.";
 
 /** The share of a restore's progress at which the snapshot is loaded, and the vault is backed up. */
 const LOADED_FRACTION = 0.45;
@@ -91,6 +92,7 @@ const restoreAttachedSnapshot = async (
   });
   vault.changes.emit({postIds: 'all'});
   requestPostFileBackfill(vault);
+  await requestDailySnapshot(vault);
   await pruneLocalSnapshots(vault);
   onProgress?.(1);
   return result;
@@ -118,7 +120,7 @@ export const previewRestore = (
     }),
   ).catch(
     rethrowAsUserError(
-      "Couldn't open this snapshot. Free some space and try again.",
+      "Couldn't open this snapshot. Free some space if this phone is full, then try again.",
     ),
   );
 

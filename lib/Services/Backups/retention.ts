@@ -1,6 +1,7 @@
 import {differenceInDays} from 'date-fns/differenceInDays';
 import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 import type {SnapshotManifest, StoredSnapshot} from '../../../types/snapshot';
+import {getLocalDay} from '../../Helpers/localDays';
 import type {Vault} from '../Vault/vault';
 import {getSnapshotChanges} from './backupContext';
 import {
@@ -13,6 +14,15 @@ import {
 const DAILY_COUNT = 7;
 const WEEKLY_COUNT = 4;
 const OTHER_KIND_DAYS = 30;
+
+/** It counts days, because each restore and import adds a daily snapshot. */
+const selectOfLatestDays = (
+  latestFirst: readonly SnapshotManifest[],
+): SnapshotManifest[] => {
+  const days = latestFirst.map(({createdAt}) => getLocalDay(createdAt));
+  const latestDays = [...new Set(days)].slice(0, DAILY_COUNT);
+  return latestFirst.filter((_, index) => latestDays.includes(days[index]));
+};
 
 const selectLatestOfEachWeek = (
   latestFirst: readonly SnapshotManifest[],
@@ -36,12 +46,11 @@ export const selectExpiredSnapshots = (
     .filter(manifest => manifest.schemaVersion <= migrations.length)
     .sort(compareLatestFirst);
   const dailies = manifests.filter(manifest => manifest.kind === 'daily');
+  const recentDailies = selectOfLatestDays(dailies);
+  const olderDailies = dailies.filter(daily => !recentDailies.includes(daily));
   const retained = new Set([
-    ...dailies.slice(0, DAILY_COUNT),
-    ...selectLatestOfEachWeek(dailies.slice(DAILY_COUNT)).slice(
-      0,
-      WEEKLY_COUNT,
-    ),
+    ...recentDailies,
+    ...selectLatestOfEachWeek(olderDailies).slice(0, WEEKLY_COUNT),
     ...manifests.filter(
       ({kind, createdAt}) =>
         kind === 'manual' ||

@@ -21,7 +21,7 @@ const UNFINISHED_NOTICE: Notice = {
   tone: 'warning',
   title: 'Your vault is partly recovered',
   message:
-    'Its database was damaged or lost, and some posts may not be back yet. Free some space, then run a repair.',
+    'Its database was damaged or lost, and some posts may not be back yet. Free some space if this phone is full, then run a repair.',
   action: {label: 'Repair My Vault', route: 'Repair'},
 };
 
