@@ -1,13 +1,12 @@
 import {faFolderOpen} from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
-import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {MAX_COLLECTION_NAME_LENGTH} from '../../../lib/Helpers/userText';
 import {
   createCollection,
   listCollections,
 } from '../../../lib/Services/Organizing/collections';
-import {useVaultQuery} from '../../../lib/Stores/useVaultQuery';
+import {useFocusedVaultQuery} from '../../../lib/Stores/useFocusedVaultQuery';
 import {useVault} from '../../../lib/Stores/vaultContext';
 import {EmptyState} from '../../Common/EmptyState';
 import {ErrorState} from '../../Common/ErrorState';
@@ -19,14 +18,11 @@ import {CollectionListSkeleton} from './CollectionListSkeleton';
 
 export const CollectionsScreen = (): ReactElement => {
   const vault = useVault();
-  const isFocused = useIsFocused();
-  // A new callback also reloads, so the changes that were skipped show on return.
-  const shouldReload = useCallback(() => isFocused, [isFocused]);
   const {
     data: collections,
     hasFailed,
     reload,
-  } = useVaultQuery(listCollections, shouldReload);
+  } = useFocusedVaultQuery(listCollections);
   const [isCreating, setIsCreating] = useState(false);
   const startCreating = (): void => setIsCreating(true);
 

@@ -1,9 +1,9 @@
 import {faHardDrive} from '@fortawesome/free-solid-svg-icons/faHardDrive';
-import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useCallback, type ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
 import {formatBytes, formatCount} from '../../../lib/Helpers/formatting';
 import {getMediaUsage} from '../../../lib/Services/Storage/storageUsage';
-import {useVaultQuery} from '../../../lib/Stores/useVaultQuery';
+import {useFocusedVaultQuery} from '../../../lib/Stores/useFocusedVaultQuery';
 import type {FileTotals} from '../../../types/storage';
 import {Row} from '../../Common/Row';
 
@@ -14,12 +14,7 @@ const formatTotals = ({bytes, fileCount}: FileTotals): string =>
 
 export const StorageRow = (): ReactElement => {
   const navigation = useNavigation();
-  // The tab stays mounted, and must not add a query to every download while it is hidden.
-  const isFocused = useIsFocused();
-  const {data: usage} = useVaultQuery(
-    getMediaUsage,
-    useCallback(() => isFocused, [isFocused]),
-  );
+  const {data: usage} = useFocusedVaultQuery(getMediaUsage);
   return (
     <Row
       icon={faHardDrive}
