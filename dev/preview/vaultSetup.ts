@@ -11,7 +11,7 @@ import {fillSampleVault} from './sampleVault';
 export interface VaultSetup {
   savePosts(urls: readonly string[], shouldArchive: boolean): Promise<void>;
   loadSampleVault(): Promise<void>;
-  loadSyntheticPosts(postCount: number): Promise<void>;
+  loadSyntheticPosts(postCount: number, seed?: number): Promise<void>;
   changeSettings(changes: Partial<Settings>): Promise<void>;
 }
 
@@ -40,8 +40,8 @@ export const createVaultSetup = (
       }),
     changeSettings: changes =>
       runSession(vault => updateSettings(vault, changes)),
-    loadSyntheticPosts: postCount =>
-      runSession(vault => seedSyntheticVault(vault, {postCount, seed: 1})),
+    loadSyntheticPosts: (postCount, seed = 1) =>
+      runSession(vault => seedSyntheticVault(vault, {postCount, seed})),
     loadSampleVault: () => runSession(fillSampleVault),
   };
 };

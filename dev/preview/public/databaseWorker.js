@@ -99,6 +99,17 @@ const getDatabase = connectionId => {
   return database;
 };
 
+const findOpenDatabase = path =>
+  [...databasesByConnectionId.values()].findLast(
+    database => database.dbFilename() === path,
+  );
+
+/** The pool gives the size of a file only by reading all of it, so an open database is asked instead. */
+const getSize = (pool, path) =>
+  findOpenDatabase(path)?.selectValue(
+    'SELECT page_count * page_size FROM pragma_page_count, pragma_page_size',
+  ) ?? (pool.getFileNames().includes(path) ? pool.exportFile(path).length : 0);
+
 const commands = {
   waitUntilReady: () => {},
   open: async (pool, connectionId, path) => {
@@ -112,9 +123,7 @@ const commands = {
   execute: (_pool, connectionId, sql, parameters) =>
     executeStatement(getDatabase(connectionId), sql, parameters),
   executeOnPath: (pool, path, sql, parameters) => {
-    const openDatabase = [...databasesByConnectionId.values()].findLast(
-      database => database.dbFilename() === path,
-    );
+    const openDatabase = findOpenDatabase(path);
     if (openDatabase) {
       return executeStatement(openDatabase, sql, parameters);
     }
@@ -135,8 +144,7 @@ const commands = {
       .getFileNames()
       .filter(path => path.endsWith('.sqlite'))
       .map(path => path.slice(1)),
-  getSize: (pool, path) =>
-    pool.getFileNames().includes(path) ? pool.exportFile(path).length : 0,
+  getSize,
   // The pool cannot rename a file, and it imports valid databases only.
   rename: (pool, path, newPath) => {
     const bytes = pool.exportFile(path);
