@@ -12,6 +12,7 @@ const TRANSPILED_PACKAGES = [
 module.exports = {
   // Jest's default leaves one core idle, which halves the speed on two cores.
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/support/testSequencer.js',
   testTimeout: 60000,
   projects: [
     {

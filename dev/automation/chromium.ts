@@ -17,7 +17,9 @@ const findChromium = (): string => {
   return executablePath;
 };
 
-export const getLaunchOptions = (): LaunchOptions => ({
+export const getLaunchOptions = (
+  extraArguments: readonly string[] = [],
+): LaunchOptions => ({
   executablePath: findChromium(),
   args: [
     '--autoplay-policy=no-user-gesture-required',
@@ -33,5 +35,6 @@ export const getLaunchOptions = (): LaunchOptions => ({
     // No host name resolves, so no request can leave loopback.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     '--no-first-run',
+    ...extraArguments,
   ],
 });

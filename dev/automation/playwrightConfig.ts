@@ -26,7 +26,8 @@ export const basePlaywrightConfig: PlaywrightTestConfig = {
   use: {
     actionTimeout: 15_000,
     hasTouch: true,
-    launchOptions: getLaunchOptions(),
+    // A test's page lives for seconds, in which optimizing SQLite's WebAssembly costs more than it saves.
+    launchOptions: getLaunchOptions(['--js-flags=--liftoff-only']),
     locale: 'en-US',
     screenshot: 'only-on-failure',
     timezoneId: 'UTC',

@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import connect from 'connect';
@@ -18,8 +19,12 @@ const {values: options} = parseArgs({
   },
 });
 
+/** Set with `--no-watch`. Metro would serialize the unchanged bundle again for each page load. */
+let finalBundle: Buffer | null = null;
+
 const createPreviewHandler = async (): Promise<connect.Server> => {
-  const config = await loadConfig();
+  // Metro's default leaves one core idle, which halves the speed on two cores.
+  const config = await loadConfig({maxWorkers: availableParallelism()});
   const metro = await createConnectMiddleware(
     // The page shows build errors, so Metro's terminal output is not needed.
     {...config, reporter: {update: () => {}}},
@@ -34,6 +39,10 @@ const createPreviewHandler = async (): Promise<connect.Server> => {
   handler.use((request, response, next) => {
     if (request.url === '/') {
       response.writeHead(302, {Location: '/preview'}).end();
+    } else if (request.url === BUNDLE_PATH && finalBundle) {
+      response
+        .writeHead(200, {'Content-Type': 'text/javascript; charset=utf-8'})
+        .end(finalBundle);
     } else if (request.url?.startsWith(STAND_IN_PATH_PREFIX)) {
       standIn.handleRequest(request, response);
     } else {
@@ -62,6 +71,8 @@ const startPreview = async (): Promise<void> => {
   const response = await fetch(origin + BUNDLE_PATH);
   if (!response.ok) {
     console.error((await response.json()).message);
+  } else if (options['no-watch']) {
+    finalBundle = Buffer.from(await response.arrayBuffer());
   }
   console.log(`Ready: ${origin}/preview`);
 };

@@ -16,10 +16,19 @@ export const getDirectoryHandle = async (
   return directory;
 };
 
-export const getParentHandle = (
+/** Each segment of a lookup is a message to the browser process. A handle stands for a path, so it outlives a removal. */
+const parentHandlesByPath = new Map<string, FileSystemDirectoryHandle>();
+
+export const getParentHandle = async (
   path: string,
-): Promise<FileSystemDirectoryHandle> =>
-  getDirectoryHandle(path.slice(0, path.lastIndexOf('/')));
+): Promise<FileSystemDirectoryHandle> => {
+  const parentPath = path.slice(0, path.lastIndexOf('/'));
+  const handle =
+    parentHandlesByPath.get(parentPath) ??
+    (await getDirectoryHandle(parentPath));
+  parentHandlesByPath.set(parentPath, handle);
+  return handle;
+};
 
 /** `create` applies to the file only: its directory must exist. */
 export const getFileHandle = async (
