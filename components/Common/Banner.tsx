@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
-    rowGap: 2,
+    rowGap: SPACING.xs,
   },
   texts: {
     flexGrow: 1,
@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: SPACING.xs,
   },
-  actionTarget: {maxWidth: '100%', marginVertical: 2},
+  actionTarget: {maxWidth: '100%'},
   action: {
     minHeight: 36,
     justifyContent: 'center',

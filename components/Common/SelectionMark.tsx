@@ -1,4 +1,5 @@
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../lib/Stores/useTheme';
@@ -7,12 +8,15 @@ import {Icon} from './Icon';
 
 interface SelectionMarkProps {
   isSelected: boolean;
+  /** Shows a dash while `isSelected` is false. */
+  isMixed?: boolean;
   isOverMedia?: boolean;
 }
 
 /** The picture of a checkbox. The control around it carries the role and the state. */
 export const SelectionMark = ({
   isSelected,
+  isMixed,
   isOverMedia,
 }: SelectionMarkProps): ReactElement => {
   const styles = useStyles();
@@ -24,6 +28,9 @@ export const SelectionMark = ({
         isSelected && styles.selected,
       ]}>
       {isSelected && <Icon icon={faCheck} size={13} tone="onAccent" />}
+      {!isSelected && isMixed && (
+        <Icon icon={faMinus} size={13} tone="accent" />
+      )}
     </View>
   );
 };

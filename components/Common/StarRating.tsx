@@ -28,12 +28,14 @@ interface StarRatingInputProps extends StarRatingProps {
   /** Pressing the current rating gives 0. */
   onChange(rating: number): void;
   label?: string;
+  isLarge?: boolean;
 }
 
 export const StarRatingInput = ({
   rating,
   onChange,
   label = 'Rating',
+  isLarge,
 }: StarRatingInputProps): ReactElement => (
   <View role="radiogroup" aria-label={label} style={styles.row}>
     {STAR_VALUES.map(value => (
@@ -44,10 +46,10 @@ export const StarRatingInput = ({
         aria-checked={value === rating}
         accessibilityHint={value === rating ? 'Clears the rating' : undefined}
         onPress={() => onChange(value === rating ? 0 : value)}
-        style={styles.star}>
+        style={[styles.star, isLarge && styles.largeStar]}>
         <Icon
           icon={faStar}
-          size={26}
+          size={isLarge ? 40 : 26}
           tone={value <= rating ? 'star' : 'inactive'}
         />
       </Touchable>
@@ -58,4 +60,5 @@ export const StarRatingInput = ({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   star: {alignItems: 'center'},
+  largeStar: {width: 56, height: 56},
 });

@@ -175,7 +175,7 @@ const CollectionRow = ({
         toggle.isBusy ? (
           <ActivityIndicator aria-hidden color={colors.accent} />
         ) : (
-          <SelectionMark isSelected={hasAll} />
+          <SelectionMark isSelected={hasAll} isMixed={hasSome} />
         )
       }
       onPress={toggle.run}

@@ -65,7 +65,7 @@ const RatingForm = ({onClose, postIds}: PostsFormProps): ReactElement => {
           <ProgressBar fraction={null} label="Saving the rating" />
         ) : (
           <View style={styles.centered}>
-            <StarRatingInput rating={shownRating} onChange={rate.run} />
+            <StarRatingInput rating={shownRating} onChange={rate.run} isLarge />
           </View>
         )}
       </View>

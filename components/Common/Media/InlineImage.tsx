@@ -12,6 +12,7 @@ interface InlineImageProps {
   item: MediaItem;
   source: MediaSource;
   onOpen(): void;
+  isCompact: boolean;
 }
 
 /** Fills its parent. */
@@ -19,6 +20,7 @@ export const InlineImage = ({
   item,
   source,
   onOpen,
+  isCompact,
 }: InlineImageProps): ReactElement => {
   const imageLoad = useImageLoad(source);
   return (
@@ -33,6 +35,7 @@ export const InlineImage = ({
         source={source}
         hasFailed={imageLoad.hasFailed}
         onRetry={imageLoad.load}
+        isCompact={isCompact}
       />
     </>
   );

@@ -46,7 +46,12 @@ export const MediaGallery = ({
             },
           ]}>
           {row.map(item => (
-            <MediaTile key={item.id} post={post} item={item} />
+            <MediaTile
+              key={item.id}
+              post={post}
+              item={item}
+              isCompact={row.length > 1}
+            />
           ))}
         </View>
       ))}
@@ -57,13 +62,16 @@ export const MediaGallery = ({
 interface MediaTileProps {
   post: Post;
   item: MediaItem;
+  /** True when the item shares its row. */
+  isCompact: boolean;
 }
 
-const MediaTile = ({post, item}: MediaTileProps): ReactElement => {
+const MediaTile = ({post, item, isCompact}: MediaTileProps): ReactElement => {
   const styles = useStyles();
   const navigation = useNavigation();
   const source = useMediaSource(post, item);
-  const InlineMedia = isVideoFile(item) ? InlineVideo : InlineImage;
+  const openViewer = (): void =>
+    navigation.navigate('MediaViewer', {postId: post.id, mediaId: item.id});
   // Flex factors that sum to less than 1 would leave a part of the row empty.
   const flex = 100 * getFrameAspectRatio(item);
   return (
@@ -73,16 +81,16 @@ const MediaTile = ({post, item}: MediaTileProps): ReactElement => {
           <Icon icon={faImage} size={32} tone="inactive" />
         </View>
       )}
-      <InlineMedia
-        item={item}
-        source={source}
-        onOpen={() =>
-          navigation.navigate('MediaViewer', {
-            postId: post.id,
-            mediaId: item.id,
-          })
-        }
-      />
+      {isVideoFile(item) ? (
+        <InlineVideo item={item} source={source} onOpen={openViewer} />
+      ) : (
+        <InlineImage
+          item={item}
+          source={source}
+          onOpen={openViewer}
+          isCompact={isCompact}
+        />
+      )}
       {item.altText !== '' && (
         <View style={styles.altText}>
           <AltTextButton altText={item.altText} />

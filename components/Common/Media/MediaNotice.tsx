@@ -23,6 +23,8 @@ interface MediaNoticeProps {
   icon: IconDefinition;
   message: string;
   onPress?(): void;
+  /** A strip along the bottom edge, without the icon, for a small tile. */
+  isCompact?: boolean;
 }
 
 /** A message in the center of a media frame. */
@@ -30,13 +32,15 @@ export const MediaNotice = ({
   icon,
   message,
   onPress,
+  isCompact,
 }: MediaNoticeProps): ReactElement => {
   const styles = useStyles();
+  const noticeStyle = isCompact ? styles.strip : styles.notice;
   const content = (
     <>
-      <Icon icon={icon} tone="onScrim" />
+      {!isCompact && <Icon icon={icon} tone="onScrim" />}
       <AppText
-        variant="caption"
+        variant={isCompact ? 'tab' : 'caption'}
         weight="semibold"
         tone="onScrim"
         isCentered
@@ -48,17 +52,17 @@ export const MediaNotice = ({
   return (
     <View style={styles.overlay}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.notice}>
+        <Touchable onPress={onPress} style={noticeStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.notice}>{content}</View>
+        <View style={noticeStyle}>{content}</View>
       )}
     </View>
   );
 };
 
-interface MediaErrorNoticeProps {
+interface MediaErrorNoticeProps extends Pick<MediaNoticeProps, 'isCompact'> {
   source: MediaSource;
   hasFailed: boolean;
   onRetry(): void;
@@ -69,6 +73,7 @@ export const MediaErrorNotice = ({
   source,
   hasFailed,
   onRetry,
+  isCompact,
 }: MediaErrorNoticeProps): ReactElement | null => {
   if (source.uri === null) {
     return (
@@ -79,6 +84,7 @@ export const MediaErrorNotice = ({
             : faTriangleExclamation
         }
         message={UNAVAILABILITY_MESSAGES[source.unavailability]}
+        isCompact={isCompact}
       />
     );
   }
@@ -91,6 +97,7 @@ export const MediaErrorNotice = ({
           : "Couldn't load this from X. Try again."
       }
       onPress={onRetry}
+      isCompact={isCompact}
     />
   ) : null;
 };
@@ -101,9 +108,15 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACING.sm,
-    // Clears the ALT badge of a small tile.
-    paddingTop: SPACING.xl,
     pointerEvents: 'box-none',
+  },
+  strip: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    padding: 6,
+    backgroundColor: colors.scrim,
   },
   notice: {
     alignItems: 'center',

@@ -55,7 +55,7 @@ export const ImportPreviewScreen = ({
   });
 
   const {state, start, cancel} = useOperation<ImportStep, boolean>(
-    "Couldn't save all the posts. Free some space, then import again to add the rest.",
+    "Couldn't save all the posts. Free some space if this phone is full, then import again to add the rest.",
   );
   const [wasStarted, setWasStarted] = useState(false);
   const runImport = async (): Promise<void> => {

@@ -23,7 +23,7 @@ export const ImportSummary = ({
 }: ImportSummaryProps): ReactElement => {
   const remarks = [
     fetchCount > 0 &&
-      `${formatCount(fetchCount, 'post')} will load from X, one at a time.`,
+      `${formatCount(fetchCount, 'post')} will load from X${fetchCount > 1 ? ', one at a time' : ''}.`,
     savedCount > 0 && 'Saved posts keep their ratings, notes and tags.',
     skippedCount > 0 && 'Skipped rows have no usable post link.',
   ].filter(Boolean);

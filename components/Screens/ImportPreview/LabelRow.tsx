@@ -68,6 +68,7 @@ export const LabelRow = ({
             onChange(chosenName);
             closeSheet();
           }}
+          onClose={closeSheet}
           onNewPress={() => setOpenSheet('name')}
         />
       </SheetPortal>
@@ -86,6 +87,7 @@ export const LabelRow = ({
 
 interface LabelChooserProps extends LabelRowProps {
   onNewPress(): void;
+  onClose(): void;
 }
 
 const LabelChooser = ({
@@ -93,6 +95,7 @@ const LabelChooser = ({
   name,
   onChange,
   onNewPress,
+  onClose,
 }: LabelChooserProps): ReactElement => {
   const {title, listLabels} = LABEL_KINDS[kind];
   const {
@@ -113,6 +116,7 @@ const LabelChooser = ({
     <SheetLayout
       title={title}
       subtitle="For every post of this import"
+      headerAction={{label: 'Cancel', onPress: onClose}}
       rows={
         labels && {
           items: [...new Set([null, name, ...labels.map(label => label.name)])],

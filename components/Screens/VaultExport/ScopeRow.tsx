@@ -25,6 +25,7 @@ export const ScopeRow = ({
   onChange,
 }: ScopeRowProps): ReactElement => {
   const [isChoosing, setIsChoosing] = useState(false);
+  const closeSheet = (): void => setIsChoosing(false);
   const scopes = [
     VAULT_SCOPE,
     ...collections.map(({id, name}) => ({id, title: name, icon: faFolder})),
@@ -51,8 +52,9 @@ export const ScopeRow = ({
       </RowGroup>
       <Sheet
         isVisible={isChoosing}
-        onClose={() => setIsChoosing(false)}
+        onClose={closeSheet}
         title="What to export"
+        headerAction={{label: 'Cancel', onPress: closeSheet}}
         rows={{
           items: scopes,
           getKey: ({id}) => id ?? 'vault',
@@ -63,7 +65,7 @@ export const ScopeRow = ({
               aria-checked={id === collectionId}
               trailing={<SelectionMark isSelected={id === collectionId} />}
               onPress={() => {
-                setIsChoosing(false);
+                closeSheet();
                 onChange(id);
               }}
             />

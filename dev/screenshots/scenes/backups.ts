@@ -110,7 +110,7 @@ scene('restore', async ({app, page, capture}) => {
     argumentPattern: 'beforeRestore',
   });
   await getButton(page, 'Overwrite').click();
-  await waitForText(page, '45%');
+  await waitForText(page, '60%');
   await capture('restore-running');
 
   await app.clearFaults();
