@@ -76,7 +76,7 @@ const MediaTile = ({post, item, isCompact}: MediaTileProps): ReactElement => {
   const flex = 100 * getFrameAspectRatio(item);
   return (
     <View style={[styles.tile, {flex}]}>
-      {source.uri !== null && item.kind === 'image' && (
+      {item.kind === 'image' && (source.uri !== null || isCompact) && (
         <View style={styles.placeholder}>
           <Icon icon={faImage} size={32} tone="inactive" />
         </View>
