@@ -34,6 +34,7 @@ const CONNECTION_PRAGMAS = [
   'PRAGMA synchronous = FULL',
   'PRAGMA foreign_keys = ON',
   `PRAGMA cache_size = -${CACHE_SIZE_KIB}`,
+  `PRAGMA temp.cache_size = -${SMALL_CACHE_SIZE_KIB}`,
   'PRAGMA journal_size_limit = 16777216',
 ];
 

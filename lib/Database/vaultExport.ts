@@ -10,13 +10,6 @@ export interface FileGroup {
   shard: string;
 }
 
-export interface ExpectedFile {
-  /** The file name without its extension. */
-  stem: string;
-  /** Null when the file is not on this phone. */
-  localName: string | null;
-}
-
 /** A condition on a column of post ids. Its one parameter is the collection id, or null for the vault. */
 const buildScopeCondition = (column: string): string =>
   `${column} NOT IN (${DELETED_POST_IDS_SQL}) AND (scope.collectionId IS NULL OR EXISTS (
@@ -26,29 +19,28 @@ const buildScopeCondition = (column: string): string =>
 const SCOPE = '(SELECT ? AS collectionId) AS scope';
 
 const buildMediaSelect = (pathColumn: string): string =>
-  `SELECT postId || '_' || id AS stem, ${pathColumn} AS localName FROM ${SCOPE}, media_items AS item
+  `SELECT ifnull(${pathColumn}, postId || '_' || id) AS name FROM ${SCOPE}, media_items AS item
    WHERE id >= ? AND id < ? AND ${buildScopeCondition('item.postId')}`;
 
-const EXPECTED_FILE_SELECTS: Record<FileDirectory, string> = {
+const EXPECTED_NAME_SELECTS: Record<FileDirectory, string> = {
   media: buildMediaSelect('localPath'),
   thumbnails: buildMediaSelect('thumbnailPath'),
-  avatars: `SELECT DISTINCT substr(avatarPath, 1, 36) AS stem, avatarPath AS localName FROM ${SCOPE}, posts
+  avatars: `SELECT DISTINCT avatarPath AS name FROM ${SCOPE}, posts
             WHERE avatarPath >= ? AND avatarPath < ? AND ${buildScopeCondition('posts.id')}`,
 };
 
-/** The files of `group` that belong to the exported posts, whether or not they are on this phone. */
-export const selectExpectedFiles = async (
+/** The files of `group` that belong to the exported posts. The name of one that is not on this phone has no extension. */
+export const selectExpectedNames = async (
   executor: SqlExecutor,
   collectionId: string | null,
   {directory, shard}: FileGroup,
-): Promise<ExpectedFile[]> => {
-  const [{filesJson}] = await executor.query<{filesJson: string}>(
-    `SELECT json_group_array(json_object('stem', stem, 'localName', localName)) AS filesJson
-     FROM (${EXPECTED_FILE_SELECTS[directory]})`,
+): Promise<string[]> => {
+  const [{namesJson}] = await executor.query<{namesJson: string}>(
+    `SELECT json_group_array(name) AS namesJson FROM (${EXPECTED_NAME_SELECTS[directory]})`,
     // `~` sorts after every character of a UUID.
     [collectionId, shard, `${shard}~`],
   );
-  return JSON.parse(filesJson);
+  return JSON.parse(namesJson);
 };
 
 export interface ExportedMediaTotals {

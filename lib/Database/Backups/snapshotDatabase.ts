@@ -4,7 +4,7 @@ import {quoteIdentifier} from './tableSchemas';
 /** The name under which the temporary database is attached to the vault's connection. */
 export const SNAPSHOT_SCHEMA = 'snapshot';
 
-/** For the temporary database and the temporary tables, to bound the memory of a restore. */
+/** For the temporary database, to bound the memory of a restore. */
 const CACHE_SIZE_KIB = 6144;
 
 /** For a database that is discarded after any failure. */
@@ -68,11 +68,9 @@ export const attachSnapshotDatabase = async (
   attachPath: string,
 ): Promise<void> => {
   await database.run(`ATTACH DATABASE ? AS ${SNAPSHOT_SCHEMA}`, [attachPath]);
-  for (const schemaName of [SNAPSHOT_SCHEMA, 'temp']) {
-    await database.query(
-      `PRAGMA ${schemaName}.cache_size = -${CACHE_SIZE_KIB}`,
-    );
-  }
+  await database.query(
+    `PRAGMA ${SNAPSHOT_SCHEMA}.cache_size = -${CACHE_SIZE_KIB}`,
+  );
 };
 
 /** Resolves when nothing is attached. */

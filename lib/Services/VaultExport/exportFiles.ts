@@ -63,14 +63,14 @@ const exportGroup = async (
   const inventory: Inventory = new Map();
   let copiedCount = 0;
 
-  for (const [index, {stem, localName}] of listing.expectedFiles.entries()) {
-    onProgress(index / listing.expectedFiles.length);
-    const presentName = presentNamesByStem.get(stem);
+  for (const [index, localName] of listing.expectedNames.entries()) {
+    onProgress(index / listing.expectedNames.length);
+    const presentName = presentNamesByStem.get(getStem(localName));
     const presentBytes =
       presentName && (await pickedDirectory.getFileSize(getPath(presentName)));
     if (presentBytes && presentBytes === previousInventory?.get(presentName)) {
       inventory.set(presentName, presentBytes);
-    } else if (localName && isGroupFileName(group, localName)) {
+    } else if (isGroupFileName(group, localName)) {
       const localPath = `${vault.directories[group.directory]}/${localName}`;
       const bytes = await vault.fileSystem.getFileSize(localPath);
       if (bytes && (bytes !== presentBytes || localName !== presentName)) {
@@ -85,7 +85,7 @@ const exportGroup = async (
   return {
     inventory,
     copiedCount,
-    absentCount: listing.expectedFiles.length - inventory.size,
+    absentCount: listing.expectedNames.length - inventory.size,
     stalePaths: listing.staleNames.map(getPath),
   };
 };

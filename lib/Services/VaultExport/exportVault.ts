@@ -2,6 +2,7 @@ import {Mutex} from 'async-mutex';
 import type {ExternalDirectory} from '../../../types/files';
 import type {Collection} from '../../../types/post';
 import type {SnapshotManifest} from '../../../types/snapshot';
+import {runWithSmallCache} from '../../Database/database';
 import {
   createExportedFileTable,
   dropExportedFileTable,
@@ -142,7 +143,9 @@ export const exportVault = (
     );
     await createExportedFileTable(vault.database);
     try {
-      return await writeRevision(vault, directory, collection, control);
+      return await runWithSmallCache(vault.database, () =>
+        writeRevision(vault, directory, collection, control),
+      );
     } finally {
       await dropExportedFileTable(vault.database).catch(vault.logError);
     }

@@ -1,14 +1,11 @@
-import {
-  selectExpectedFiles,
-  type ExpectedFile,
-  type FileGroup,
-} from '../../Database/vaultExport';
+import {selectExpectedNames, type FileGroup} from '../../Database/vaultExport';
 import type {Vault} from '../Vault/vault';
 import {resolvePath, type ExportDirectory} from './exportDirectory';
 import {getGroupPath, getStem, isGroupFileName} from './fileGroups';
 
 export interface GroupListing {
-  expectedFiles: ExpectedFile[];
+  /** See `selectExpectedNames`. */
+  expectedNames: string[];
   /** The app's files in the export's directory, complete or not. */
   presentNames: string[];
   /** Those of `presentNames` that belong to no exported post. */
@@ -22,7 +19,7 @@ export const listGroup = async (
   collectionId: string | null,
   group: FileGroup,
 ): Promise<GroupListing> => {
-  const expectedFiles = await selectExpectedFiles(
+  const expectedNames = await selectExpectedNames(
     vault.database,
     collectionId,
     group,
@@ -31,9 +28,9 @@ export const listGroup = async (
     resolvePath(directory, getGroupPath(group)),
   );
   const presentNames = names.filter(name => isGroupFileName(group, name));
-  const expectedStems = new Set(expectedFiles.map(file => file.stem));
+  const expectedStems = new Set(expectedNames.map(getStem));
   return {
-    expectedFiles,
+    expectedNames,
     presentNames,
     staleNames: presentNames.filter(name => !expectedStems.has(getStem(name))),
   };
