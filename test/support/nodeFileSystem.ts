@@ -1,5 +1,10 @@
 import {createHash} from 'node:crypto';
-import {createWriteStream, existsSync} from 'node:fs';
+import {
+  createWriteStream,
+  existsSync,
+  readdirSync,
+  readFileSync,
+} from 'node:fs';
 import fs from 'node:fs/promises';
 import http from 'node:http';
 import {pipeline} from 'node:stream/promises';
@@ -23,7 +28,7 @@ const ensureDirectory = async (path: string) => {
 /** Reuses one small buffer, so that hashing adds nothing to the memory that the benchmarks measure. */
 const hashFile = async (path: string) => {
   const hash = createHash('sha256');
-  const buffer = Buffer.allocUnsafe(64 * 1024);
+  const buffer = Buffer.allocUnsafe(16 * 1024);
   const file = await fs.open(path);
   try {
     let bytesRead;
@@ -71,11 +76,12 @@ export const createNodeFileSystem = (
   createDirectory: async path => {
     await ensureDirectory(path);
   },
-  listNames: path => fs.readdir(path).catch(recoverFromAbsence([])),
+  // Each thread of Node's pool would keep the native memory of a large listing, which the benchmarks measure.
+  listNames: async path => (existsSync(path) ? readdirSync(path) : []),
   getFileSize: path =>
     fs.stat(path).then(stats => stats.size, recoverFromAbsence(null)),
-  // One string, as the phone's native read gives. With an encoding, Node decodes chunks and joins them.
-  readText: async path => (await fs.readFile(path)).toString(),
+  // One string and no Buffer, as the phone's native read gives. The promise API joins decoded chunks.
+  readText: async path => readFileSync(path, 'utf8'),
   writeText: (path, text) => fs.writeFile(path, text),
   readBase64: path => fs.readFile(path, 'base64'),
   appendBase64: (path, base64) => fs.appendFile(path, base64, 'base64'),
