@@ -43,7 +43,7 @@ export const BookmarkCaptureScreen = (): ReactElement => {
           message="Go to X's home page above, then open Bookmarks again from its menu."
         />
       )}
-      {isConnected && (
+      {isConnected && postCount > 0 && (
         <AppText variant="secondary" tone="muted" isCentered>
           Scroll down to collect more.
         </AppText>

@@ -9,7 +9,8 @@ import {getButton} from '../../automation/postLists';
 import {SAMPLE_POSTS} from '../../samples/samplePosts';
 import {expect, scene} from '../scene';
 
-const {onePhoto, textOnly, arabic, valleyVideo, deleted} = SAMPLE_POSTS;
+const {onePhoto, textOnly, arabic, valleyVideo, deleted, timeout} =
+  SAMPLE_POSTS;
 
 const LARGE_LIKES_FILE = buildLikesFile([
   onePhoto.post,
@@ -137,4 +138,33 @@ scene('import downloads', async ({app, page, capture}) => {
   await getButton(page, "Show posts that couldn't load").click();
   await expect(getVisibleText(page, 'Import finished')).toBeVisible();
   await capture('vault with a finished import');
+});
+
+scene('import progress problems', async ({app, page, capture}) => {
+  app.allowError(/Injected fault/);
+  await openImportScreen(app);
+  await chooseImportFile(app, buildLikesFile([timeout.post]));
+  await getButton(page, 'Import 1 post').click();
+  await expect(page.getByText("X didn't answer for 1 post")).toBeVisible({
+    timeout: 30_000,
+  });
+  await capture('import progress retrying');
+
+  await getButton(page, 'Back').click();
+  await app.openTab('Vault');
+  await expect(getButton(page, 'View import')).toBeVisible();
+  await app.injectFault({
+    method: 'database.execute',
+    behavior: 'fail',
+    argumentPattern: 'AS totalCount',
+  });
+  await getButton(page, 'View import').click();
+  await expect(page.getByText("Couldn't load the progress")).toBeVisible();
+  await capture('import progress error');
+
+  await app.clearFaults();
+  await app.executeSql('DELETE FROM import_posts');
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText('No import is running')).toBeVisible();
+  await capture('import progress empty');
 });

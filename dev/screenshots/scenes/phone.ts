@@ -73,3 +73,16 @@ scene('bookmark capture', async ({app, page, capture}) => {
   await getButton(page, 'Back').click();
   await capture('bookmarks-leaving');
 });
+
+scene('bookmark capture error', async ({app, page, capture}) => {
+  app.allowError(/Injected fault/);
+  await app.openSettingsRow('Connect X');
+  await signInToX(page);
+  await getButton(page, 'Back').click();
+  await app.injectFault({method: 'cookieStore.getCookies', behavior: 'fail'});
+  await app.openTab('Add');
+  await page.getByRole('button', {name: 'Import many posts'}).click();
+  await page.getByRole('button', {name: 'X bookmarks'}).click();
+  await expect(page.getByText("Couldn't read your sign-in")).toBeVisible();
+  await capture('bookmarks-sign-in-error');
+});

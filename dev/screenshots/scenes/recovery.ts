@@ -4,7 +4,7 @@ import {
   removeMediaFile,
   removePostRows,
 } from '../../automation/backups';
-import {getButton} from '../../automation/postLists';
+import {getButton, getCards, getSearchField} from '../../automation/postLists';
 import {SAMPLE_POSTS} from '../../samples/samplePosts';
 import {expect, scene} from '../scene';
 
@@ -73,6 +73,7 @@ scene('startup', async ({app, page, capture}) => {
   await capture('startup-opening');
 
   await app.clearFaults();
+  await expect(getCards(page)).toHaveCount(2);
   await removeDatabase(app);
   await app.setFreeBytes(2e6);
   await app.launch();
@@ -88,6 +89,32 @@ scene('startup', async ({app, page, capture}) => {
   await app.evaluate(device => device.openApp());
   await expect(page.getByText('newer version of Nuthatch')).toBeVisible();
   await capture('startup-newer-database');
+});
+
+scene('recovery notices', async ({app, page, capture}) => {
+  app.allowError(/Injected fault|malformed|finish the repair/);
+  await app.loadPosts([onePhoto, textOnly]);
+  await app.openSettingsRow('Backups');
+  await createSnapshot(page);
+  await removeDatabase(app);
+  await app.injectFault({
+    method: 'database.execute',
+    behavior: 'fail',
+    argumentPattern: 'repair_candidates',
+  });
+  await app.launch();
+  await expect(page.getByText('partly recovered')).toBeVisible();
+  await capture('vault-partly-recovered');
+
+  await app.injectFault({
+    method: 'database.execute',
+    behavior: 'fail',
+    argumentPattern: 'search_',
+    message: 'database disk image is malformed',
+  });
+  await getSearchField(page).fill('lake');
+  await expect(page.getByText('Your vault needs recovery')).toBeVisible();
+  await capture('vault-needs-recovery');
 });
 
 scene('crash', async ({app, page, capture}) => {
