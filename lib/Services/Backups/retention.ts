@@ -11,16 +11,16 @@ import {
   removeUnfinishedSnapshots,
 } from './localSnapshots';
 
-const DAILY_COUNT = 7;
-const WEEKLY_COUNT = 4;
+const RETAINED_DAY_COUNT = 7;
+const RETAINED_WEEK_COUNT = 4;
 const OTHER_KIND_DAYS = 30;
 
 /** It counts days, because each restore and import adds a daily snapshot. */
-const selectOfLatestDays = (
+const selectSnapshotsOfLatestDays = (
   latestFirst: readonly SnapshotManifest[],
 ): SnapshotManifest[] => {
   const days = latestFirst.map(({createdAt}) => getLocalDay(createdAt));
-  const latestDays = [...new Set(days)].slice(0, DAILY_COUNT);
+  const latestDays = [...new Set(days)].slice(0, RETAINED_DAY_COUNT);
   return latestFirst.filter((_, index) => latestDays.includes(days[index]));
 };
 
@@ -46,11 +46,11 @@ export const selectExpiredSnapshots = (
     .filter(manifest => manifest.schemaVersion <= migrations.length)
     .sort(compareLatestFirst);
   const dailies = manifests.filter(manifest => manifest.kind === 'daily');
-  const recentDailies = selectOfLatestDays(dailies);
+  const recentDailies = selectSnapshotsOfLatestDays(dailies);
   const olderDailies = dailies.filter(daily => !recentDailies.includes(daily));
   const retained = new Set([
     ...recentDailies,
-    ...selectLatestOfEachWeek(olderDailies).slice(0, WEEKLY_COUNT),
+    ...selectLatestOfEachWeek(olderDailies).slice(0, RETAINED_WEEK_COUNT),
     ...manifests.filter(
       ({kind, createdAt}) =>
         kind === 'manual' ||
